@@ -1,0 +1,3 @@
+import type { garage as english } from '../en/garage';
+
+export const garage: typeof english = {};

@@ -1,0 +1,3 @@
+import type { typedLaps as english } from '../en/typedLaps';
+
+export const typedLaps: typeof english = {};

@@ -1,0 +1,5 @@
+import type { GeoPoint } from '../domain/geo';
+
+export interface NativeMapProps {
+  path: readonly GeoPoint[];
+}

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { epochMs, id } from './rows/fields';
 
-export const slug = z.string().regex(/^[a-z0-9-]{3,30}$/);
+export const slug = z
+  .string()
+  .regex(/^[a-z0-9-]{3,30}$/, 'Use 3 to 30 lowercase letters, digits and hyphens');
 
 export const signInRequest = z.object({ idToken: z.string().min(1).max(8192) });
 export const signInReply = z.object({
@@ -21,10 +23,14 @@ export const change = z.object({
 
 const itemId = z.union([z.int(), z.string().max(LIMITS.nameLength)]);
 
-export const pushRequest = z.object({
-  items: z.array(change.extend({ id: itemId })).max(LIMITS.pushItems),
+/** All that must hold of a push as a whole. Each item is then checked alone, as a `change`. */
+export const uncheckedPush = z.object({
+  items: z
+    .array(z.unknown())
+    .max(LIMITS.pushItems, `A push may hold at most ${LIMITS.pushItems} items`)
+    .pipe(z.array(z.looseObject({ id: itemId }))),
 });
-/** `stale` means that the server already holds that version or a newer one. */
+/** `stale`: the server holds that version or a newer one, or has no such row to delete. */
 export const pushReply = z.object({
   results: z.array(
     z.object({
@@ -38,11 +44,17 @@ export const pushReply = z.object({
 export const pullReply = z.object({ changes: z.array(change), cursor: z.int(), more: z.boolean() });
 
 export const shareRequest = z.object({ slug, isPublic: z.boolean() });
-export const shareReply = z.object({ slug: slug.nullable(), isPublic: z.boolean() });
+/** `url` is the link to hand out. It and `slug` are null until a slug is chosen. */
+export const shareReply = z.object({
+  slug: slug.nullable(),
+  isPublic: z.boolean(),
+  url: z.string().nullable(),
+});
 
 export type SignInReply = z.infer<typeof signInReply>;
 export type Change = z.infer<typeof change>;
-export type PushRequest = z.infer<typeof pushRequest>;
+export type PushRequest = { items: (Change & { id: z.infer<typeof itemId> })[] };
+export type UncheckedPush = z.infer<typeof uncheckedPush>;
 export type PushReply = z.infer<typeof pushReply>;
 export type PullReply = z.infer<typeof pullReply>;
 export type ShareRequest = z.infer<typeof shareRequest>;

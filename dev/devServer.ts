@@ -1,0 +1,37 @@
+import cors from '@fastify/cors';
+import { buildApp } from '../server/app';
+import { openPostgresStore } from '../server/store/postgres';
+import { fakeGoogle } from '../test/fakeGoogle';
+
+interface DevServerOptions {
+  databaseUrl: string;
+  /** 0 takes any free port. */
+  port: number;
+  host?: string;
+}
+
+export interface DevServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** The real server, but with test logins, and open to the browser preview. */
+export async function startDevServer({
+  databaseUrl,
+  port,
+  host = '127.0.0.1',
+}: DevServerOptions): Promise<DevServer> {
+  const store = await openPostgresStore(databaseUrl);
+  const app = buildApp({
+    store,
+    verifyGoogleToken: fakeGoogle,
+    contactEmail: 'privacy@example.com',
+    requestsPerMinute: { perDriver: 100_000, perAddress: 100_000 },
+    logger: { level: 'warn' },
+  });
+  app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  app.addHook('onClose', () => store.close());
+
+  const url = await app.listen({ host, port });
+  return { url, close: () => app.close() };
+}

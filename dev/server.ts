@@ -1,0 +1,20 @@
+import { closeOnSignals } from '../server/shutdown';
+import { DatabaseUnreachable } from '../server/store/postgres';
+import { DATABASE_URL } from '../test/postgres';
+import { startDevServer } from './devServer';
+
+async function main(): Promise<void> {
+  const server = await startDevServer({
+    databaseUrl: DATABASE_URL,
+    port: Number(process.env.PORT || 3000),
+    host: process.env.HOST || undefined,
+  });
+  closeOnSignals(server.close);
+  console.log(`The dev server is at ${server.url}, and accepts test logins.`);
+}
+
+main().catch((error: Error) => {
+  const advice = ': start it and make the database as the README says, or set DATABASE_URL.';
+  console.error(error instanceof DatabaseUnreachable ? error.message + advice : error.message);
+  process.exit(1);
+});

@@ -1,0 +1,18 @@
+import type { InvalidReason } from '../rows';
+
+/** A stretch of a session's trace. */
+export interface LapSpan {
+  startMs: number;
+  timeMs: number;
+}
+
+export interface CutLap extends LapSpan {
+  /** 0 is the out-lap. */
+  number: number;
+  distanceM: number;
+  invalidReason: InvalidReason | null;
+}
+
+export function endMsOf(lap: LapSpan): number {
+  return lap.startMs + lap.timeMs;
+}

@@ -1,0 +1,110 @@
+import { median } from 'simple-statistics';
+import { distanceM, type GeoPoint } from '../geo';
+import type { TimingLine } from '../timingLine';
+import { indexAtOrBefore } from '../traces/columns';
+import { positionAt } from '../traces/measures';
+import { surveyOf } from '../traces/survey';
+import { thinTrace } from '../traces/thin';
+import type { Trace } from '../traces/trace';
+import { beamAcrossPath, LEAST_HALF_WIDTH_M, lineAlong, type LineWithEnds } from './beam';
+import { cutLaps } from './cutLaps';
+import { isUsualDistance } from './judgeLaps';
+import { type CutLap, endMsOf } from './lap';
+import { findPasses } from './passes';
+import { squareLine } from './squareLine';
+
+const SEARCH_STEP_MS = 1000;
+const MOST_TRIALS = 32;
+/** Faster than anyone drives round a paddock. */
+const ON_TRACK_MPS = 8;
+/** How far the car must follow its earlier path to show a circuit, and not just a crossroads. */
+const RETRACE_M = 100;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+/** What a file says about its own start/finish line. */
+export interface LineHints {
+  gate?: TimingLine | null;
+  lapMarksMs?: readonly number[];
+}
+
+/** A place to put the line, and the timed laps that it would give. */
+interface Trial {
+  line: LineWithEnds;
+  speedMps: number;
+  laps: CutLap[];
+}
+
+/** Even steps could keep time with the laps and land on one spot; golden-ratio steps can't. */
+function spreadOut(timesMs: readonly number[]): readonly number[] {
+  if (timesMs.length <= MOST_TRIALS) return timesMs;
+  return Array.from({ length: MOST_TRIALS }, (_, i) => {
+    return timesMs[Math.floor((((i + 1) * GOLDEN_RATIO) % 1) * timesMs.length)]!;
+  });
+}
+
+function tryLinesAt(trace: Trace, timesMs: readonly number[], isImported: boolean): Trial[] {
+  return spreadOut(timesMs).flatMap((tMs) => {
+    const beam = beamAcrossPath(trace, tMs);
+    if (!beam) return [];
+    const line = lineAlong(beam);
+    const laps = cutLaps(trace, line, { lengthM: null, isImported }).filter(
+      (lap) => lap.number > 0,
+    );
+    const speedMps = trace.speedMps[indexAtOrBefore(trace.tMs, tMs)]!;
+    return laps.length > 0 ? [{ line, speedMps, laps }] : [];
+  });
+}
+
+/** Only whole laps count, or a line that the car crosses twice a lap would win. */
+function fastestOfMostPassed(trials: Trial[], wholeLaps: CutLap[]): LineWithEnds | null {
+  if (wholeLaps.length === 0) return null;
+  const lengthM = median(wholeLaps.map((lap) => lap.distanceM));
+  const ranked = trials
+    .map((trial) => ({
+      ...trial,
+      count: trial.laps.filter((lap) => isUsualDistance(lap.distanceM, lengthM)).length,
+    }))
+    .sort((a, b) => b.count - a.count || b.speedMps - a.speedMps);
+  return ranked[0]!.line;
+}
+
+function lineFromGate(trace: Trace, gate: TimingLine): LineWithEnds | null {
+  const beam = squareLine(trace, gate);
+  return beam && findPasses(trace, beam, true).length > 0 ? lineAlong(beam) : null;
+}
+
+function lineFromMarks(trace: Trace, lapMarksMs: readonly number[]): LineWithEnds | null {
+  const trials = tryLinesAt(trace, lapMarksMs, true);
+  return fastestOfMostPassed(
+    trials,
+    trials.flatMap((trial) => trial.laps),
+  );
+}
+
+function closesCircuit(trace: Trace, lap: CutLap): boolean {
+  const { odometerM, timeAtMs } = surveyOf(trace);
+  const furtherOn = (tMs: number): GeoPoint =>
+    positionAt(trace, timeAtMs(odometerM(tMs) + RETRACE_M));
+  return distanceM(furtherOn(lap.startMs), furtherOn(endMsOf(lap))) <= LEAST_HALF_WIDTH_M;
+}
+
+function lineFromPath(trace: Trace): LineWithEnds | null {
+  const onTrackMs = Array.from(trace.tMs).filter((_, i) => trace.speedMps[i]! >= ON_TRACK_MPS);
+  const trials = tryLinesAt(trace, onTrackMs, false);
+  const laps = trials.flatMap((trial) => trial.laps);
+  return fastestOfMostPassed(
+    trials,
+    laps.filter((lap) => closesCircuit(trace, lap)),
+  );
+}
+
+/**
+ * A start/finish line for the driver to confirm: from the file's gate if the car crossed it, else
+ * from its lap marks, else from the path. Null while the path hasn't closed.
+ */
+export function suggestLine(trace: Trace, hints: LineHints = {}): LineWithEnds | null {
+  const fromGate = hints.gate && lineFromGate(trace, hints.gate);
+  if (fromGate) return fromGate;
+  const thinned = thinTrace(trace, SEARCH_STEP_MS);
+  return lineFromMarks(thinned, hints.lapMarksMs ?? []) ?? lineFromPath(thinned);
+}

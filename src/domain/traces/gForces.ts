@@ -1,0 +1,53 @@
+import { METRES_PER_DEGREE_LAT, metresPerDegreeLon } from '../geo';
+import { LONGEST_STEP_MS } from './survey';
+import type { Trace } from './trace';
+
+const G_MPS2 = 9.80665;
+/** Looking at least this far to each side of a fix keeps a receiver's shake out of the result. */
+const REACH_MS = 300;
+/** Below this, positions are too close together to give a course. */
+const LEAST_STEERING_MPS = 3;
+
+export interface GForces {
+  /** Left is positive. */
+  gLat: Float32Array;
+  /** Accelerating is positive. */
+  gLon: Float32Array;
+}
+
+function fromSpeedAndCourse({ tMs, lat, lon, speedMps }: Trace): GForces {
+  const last = tMs.length - 1;
+  const lonShare = metresPerDegreeLon(lat[0] ?? 0) / METRES_PER_DEGREE_LAT;
+  const gLat = new Float32Array(tMs.length);
+  const gLon = new Float32Array(tMs.length);
+  for (let i = 1, before = 0, after = 1; i < last; i += 1) {
+    const nowMs = tMs[i]!;
+    while (nowMs - tMs[before + 1]! >= REACH_MS) before += 1;
+    while (after < last && tMs[after]! - nowMs < REACH_MS) after += 1;
+    const spanMs = tMs[after]! - tMs[before]!;
+    if (spanMs > LONGEST_STEP_MS) continue;
+    const gPerMps = 1000 / spanMs / G_MPS2;
+    gLon[i] = (speedMps[after]! - speedMps[before]!) * gPerMps;
+    if (speedMps[i]! < LEAST_STEERING_MPS) continue;
+
+    const inEast = (lon[i]! - lon[before]!) * lonShare;
+    const inNorth = lat[i]! - lat[before]!;
+    const outEast = (lon[after]! - lon[i]!) * lonShare;
+    const outNorth = lat[after]! - lat[i]!;
+    const leftRad = Math.atan2(
+      inEast * outNorth - inNorth * outEast,
+      inEast * outEast + inNorth * outNorth,
+    );
+    // The two courses are those at the middle of each step, which are half the span apart.
+    gLat[i] = 2 * leftRad * speedMps[i]! * gPerMps;
+  }
+  return { gLat, gLon };
+}
+
+/** The source's own car-aligned channels, else G worked out from speed and course. */
+export function gForcesOf(trace: Trace): GForces {
+  const { gLat, gLon } = trace;
+  if (gLat && gLon) return { gLat, gLon };
+  const derived = fromSpeedAndCourse(trace);
+  return { gLat: gLat ?? derived.gLat, gLon: gLon ?? derived.gLon };
+}

@@ -30,6 +30,8 @@ export interface BuiltTrace {
 
 /** Collects fixes into a `Trace`, so that one bad fix costs only itself. */
 export class TraceBuilder {
+  /** How many fixes had a usable position, whatever their time. */
+  positionsOffered = 0;
   private columns = emptyColumns(FIRST_CAPACITY);
   private count = 0;
   private damagedFixes = 0;
@@ -42,8 +44,12 @@ export class TraceBuilder {
   /** Holds on to `fix`, so pass a new object each time. */
   add(fix: RawFix): void {
     const { kept, waiting } = this;
-    if ((fix.lat === 0 && fix.lon === 0) || fix.timeMs === waiting?.timeMs) return;
-    if (!isReadable(fix) || (kept && fix.timeMs <= kept.timeMs)) {
+    const { timeMs, lat, lon } = fix;
+    if (lat === 0 && lon === 0) return;
+    const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+    if (isOnEarth) this.positionsOffered += 1;
+    if (timeMs === waiting?.timeMs) return;
+    if (!isOnEarth || !Number.isFinite(timeMs) || (kept && timeMs <= kept.timeMs)) {
       this.damagedFixes += 1;
       return;
     }
@@ -143,10 +149,6 @@ function setOrHold(
   const isPossible = value !== undefined && value >= -most && value <= most;
   column[at] = isPossible ? value : (column[at - 1] ?? 0);
   return column[at];
-}
-
-function isReadable({ timeMs, lat, lon }: RawFix): boolean {
-  return Number.isFinite(timeMs) && lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
 }
 
 function isWithinReach(from: RawFix, to: RawFix): boolean {

@@ -1,0 +1,84 @@
+import { median } from 'simple-statistics';
+import { createUnwrapper, DAY_MS, HOUR_MS, unpackTimeMs } from '../logs/timeOfDay';
+import type { Column } from './columns';
+import type { CsvTable } from './csvTable';
+
+const ISO_INSTANT = /^\s*\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)?\s*$/;
+const HOURS_MINUTES_SECONDS = /(\d\d?):(\d\d):(\d\d(?:[.,]\d+)?)\s*([ap]m)?/i;
+const MINUTES_SECONDS = /^\s*(\d+):(\d\d[.,]\d+)\s*$/;
+/** Unix time has had ten digits of seconds since 2001. */
+const UNIX_SECONDS_FROM = 1e9;
+/** No logger leaves five seconds between rows, so steps this large are milliseconds. */
+const MILLISECOND_STEPS_FROM = 5;
+
+/** One way of writing the time. */
+export interface Clock {
+  countsFrom: 'epoch' | 'midnight' | 'start';
+  /** NaN for an unreadable cell. Call it on rows in their order. */
+  readMs(cell: string | undefined): number;
+}
+
+/** Works out from the first rows how a column writes the time. */
+export function clockOf(column: Column, table: CsvTable): Clock {
+  const cells = table.sample.map((row) => row[column.index] ?? '');
+  const mostMatch = (pattern: RegExp): boolean =>
+    cells.filter((cell) => pattern.test(cell)).length > cells.length / 2;
+
+  if (mostMatch(ISO_INSTANT)) return { countsFrom: 'epoch', readMs: readInstantMs };
+  if (mostMatch(HOURS_MINUTES_SECONDS)) return wrapping('midnight', DAY_MS, readTimeOfDayMs);
+  // A spreadsheet shows a time with a fraction as `57:02.7`, and saves it without its hour.
+  if (mostMatch(MINUTES_SECONDS)) return wrapping('start', HOUR_MS, readMinutesMs);
+  return numericClock(column, table, cells.map(table.readNumber).filter(Number.isFinite));
+}
+
+function numericClock(column: Column, { readNumber, writer }: CsvTable, values: number[]): Clock {
+  const typical = values.length > 0 ? median(values) : 0;
+  const scaled = (countsFrom: Clock['countsFrom'], msPerUnit: number): Clock => ({
+    countsFrom,
+    readMs: (cell) => Math.round(readNumber(cell) * msPerUnit),
+  });
+
+  if (typical >= UNIX_SECONDS_FROM) {
+    // Milli-, micro- and nanoseconds each add three digits.
+    const thousands = Math.floor(Math.log10(typical / UNIX_SECONDS_FROM) / 3);
+    return scaled('epoch', 1000 / 1000 ** thousands);
+  }
+  if (writer.packsTime && column.name === 'time') {
+    return wrapping('midnight', DAY_MS, (cell) => unpackTimeMs(readNumber(cell)));
+  }
+  const steps = risingSteps(values);
+  const hasLargeSteps = steps.length > 0 && median(steps) >= MILLISECOND_STEPS_FROM;
+  const isMilliseconds = column.unit === 'ms' || (!column.unit.startsWith('s') && hasLargeSteps);
+  return scaled('start', isMilliseconds ? 1 : 1000);
+}
+
+export function risingSteps(values: readonly number[]): number[] {
+  return values
+    .slice(1)
+    .map((value, at) => value - values[at]!)
+    .filter((step) => step > 0);
+}
+
+function wrapping(countsFrom: Clock['countsFrom'], periodMs: number, read: Clock['readMs']): Clock {
+  const unwrap = createUnwrapper(periodMs);
+  return { countsFrom, readMs: (cell) => unwrap(read(cell)) };
+}
+
+function readInstantMs(cell = ''): number {
+  return Date.parse(cell.trim());
+}
+
+function readTimeOfDayMs(cell = ''): number {
+  const [, hours, minutes, seconds, half] = HOURS_MINUTES_SECONDS.exec(cell) ?? [];
+  const hoursOf24 = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  return hoursOf24 * HOUR_MS + toMs(minutes, seconds);
+}
+
+function readMinutesMs(cell = ''): number {
+  const [, minutes, seconds] = MINUTES_SECONDS.exec(cell) ?? [];
+  return toMs(minutes, seconds);
+}
+
+function toMs(minutes: string | undefined, seconds: string | undefined): number {
+  return Math.round((Number(minutes) * 60 + Number(seconds?.replace(',', '.'))) * 1000);
+}

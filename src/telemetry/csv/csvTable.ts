@@ -1,0 +1,97 @@
+import { ImportRefusal } from '../../domain/importRefusal';
+import { chooseSeparator, type Separator } from '../../domain/text/chooseSeparator';
+import { splitLines } from '../logs/readText';
+import { numberReaderFor, splitCells, type NumberReader } from './cells';
+import { columnsNamed, describeColumns, plainName, type Column } from './columns';
+import { COMMON_NAMES, CSV_WRITERS, type ChannelNames, type CsvWriter } from './writers';
+
+const MOST_LINES_ABOVE_HEADER = 1000;
+const MOST_COLUMNS = 2000;
+const SAMPLE_ROWS = 200;
+/** One of units, and in RaceChrono's files one of sources. */
+const MOST_LABEL_ROWS = 2;
+
+type Channel = keyof ChannelNames;
+
+/** What the start of a CSV file says about how to read the rest. */
+export interface CsvTable {
+  writer: Partial<CsvWriter>;
+  separator: Separator;
+  readNumber: NumberReader;
+  /** The lines above the header row. */
+  preamble: string[];
+  /** How many lines come before the first row of data. */
+  headerLines: number;
+  columnCount: number;
+  /** The columns that could hold a channel, the likeliest first. */
+  columnsFor(channel: Channel): Column[];
+  /** The first rows that have a position. */
+  sample: string[][];
+}
+
+export function parseCsvTable(head: string): CsvTable {
+  const lines = splitLines(head);
+  const headerAt = findHeader(lines);
+  const top = lines.slice(0, headerAt + 1).join('\n');
+  const writer = Object.values(CSV_WRITERS).find(({ mark }) => mark.test(top));
+  const names = { ...COMMON_NAMES, ...writer?.names };
+  const separator = chooseSeparator(lines[headerAt]!);
+  const labels = labelsOf(lines[headerAt]!);
+  const latAt = columnsNamed(describeColumns(labels), names.lat)[0]!.index;
+
+  const labelRows: string[][] = [];
+  const sample: string[][] = [];
+  let headerLines = headerAt + 1;
+  for (let at = headerLines; at < lines.length && sample.length < SAMPLE_ROWS; at += 1) {
+    const cells = splitCells(lines[at]!, separator);
+    const isLabelRow = /[a-z]/i.test(lines[at]!) && !/\d/.test(cells[0]!) && !isComment(lines[at]!);
+    if (/\d[.,]\d/.test(cells[latAt] ?? '')) sample.push(cells);
+    else if (isLabelRow && sample.length === 0 && labelRows.length < MOST_LABEL_ROWS) {
+      labelRows.push(cells);
+      headerLines = at + 1;
+    }
+  }
+
+  const columns = describeColumns(labels, labelRows[0], labelRows[1]);
+  return {
+    writer: writer ?? {},
+    separator,
+    readNumber: numberReaderFor(sample.map((cells) => cells[latAt]!)),
+    preamble: lines.slice(0, headerAt),
+    headerLines,
+    columnCount: labels.findLastIndex((label) => label.trim() !== '') + 1,
+    columnsFor: (channel) => columnsNamed(columns, names[channel]),
+    sample,
+  };
+}
+
+export function isComment(row: string): boolean {
+  return row[0] === '#' || (row[0] === '"' && row[1] === '#');
+}
+
+/** The filled cells after the key in the first preamble row that starts with one of `keys`. */
+export function preambleValues({ preamble, separator }: CsvTable, ...keys: string[]): string[] {
+  const row = preamble.find((line) => keys.includes(plainName(line.split(separator, 1)[0]!)));
+  const [, ...values] = splitCells(row ?? '', separator);
+  return values.map((value) => value.trim()).filter(Boolean);
+}
+
+function findHeader(lines: readonly string[]): number {
+  const top = lines.slice(0, MOST_LINES_ABOVE_HEADER);
+  const headerAt = top.findIndex((line) => /lat/i.test(line) && namesAll(line, ['lat', 'lon']));
+  if (headerAt >= 0) return headerAt;
+  const isLogHeader = (line: string): boolean =>
+    /speed|rpm/i.test(line) && (namesAll(line, ['time', 'speed']) || namesAll(line, ['rpm']));
+  throw new ImportRefusal(top.some(isLogHeader) ? 'noPositions' : 'unknownFormat');
+}
+
+function namesAll(line: string, channels: readonly Channel[]): boolean {
+  const columns = describeColumns(labelsOf(line));
+  return channels.every((channel) => columnsNamed(columns, COMMON_NAMES[channel]).length > 0);
+}
+
+function labelsOf(line: string): string[] {
+  // RaceCapture's `"Name"|"unit"|rate` is not valid CSV quoting.
+  const row = line.includes('"|') ? line.replaceAll('"', '') : line;
+  return splitCells(row, chooseSeparator(line)).slice(0, MOST_COLUMNS);
+}

@@ -1,0 +1,38 @@
+import type { CsvTable } from './csvTable';
+
+/** A clock that restarts reads less than this on a lap's first row. */
+const JUST_STARTED_MS = 1500;
+
+interface LapFollower {
+  lapStartsMs: number[];
+  /** A row's time, run on across laps where the clock starts again with each. */
+  sessionMs(clockMs: number, lapCell: string | undefined): number;
+}
+
+/** Follows the lap column. An empty cell leaves the lap as it was. */
+export function createLapFollower({ readNumber, writer }: CsvTable): LapFollower {
+  const lapStartsMs: number[] = [];
+  let lastCell: string | undefined;
+  let [lap, lastClockMs, stepMs, earlierLapsMs] = [NaN, NaN, 0, 0];
+
+  function startLap(clockMs: number): void {
+    const hasRestarted = clockMs < JUST_STARTED_MS && clockMs < lastClockMs;
+    if (hasRestarted) earlierLapsMs += lastClockMs + stepMs - clockMs;
+    if (writer.startsOnLine || !Number.isNaN(lastClockMs))
+      lapStartsMs.push(earlierLapsMs + clockMs);
+  }
+
+  function sessionMs(clockMs: number, lapCell: string | undefined): number {
+    if (lapCell !== lastCell && clockMs >= 0) {
+      const number = readNumber(lapCell);
+      if (number >= 0 && number !== lap) startLap(clockMs);
+      if (number >= 0) lap = number;
+      lastCell = lapCell;
+    }
+    if (clockMs > lastClockMs) stepMs = clockMs - lastClockMs;
+    if (clockMs >= 0) lastClockMs = clockMs;
+    return earlierLapsMs + clockMs;
+  }
+
+  return { lapStartsMs, sessionMs };
+}

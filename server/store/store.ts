@@ -1,3 +1,4 @@
+import type { PublicEvent } from '../../src/domain/publicStats';
 import type { Rows, TableName } from '../../src/domain/rows';
 import type { ShareRequest } from '../../src/domain/wire';
 
@@ -33,15 +34,6 @@ export interface TableRow {
 /** `seq` rises with each of one driver's changes, in the order in which they were committed. */
 export interface NumberedRow extends TableRow {
   seq: number;
-}
-
-/** All that a store tells the public page about an event. */
-export interface PublicEvent {
-  trackName: string;
-  layoutId: string;
-  layoutName: string;
-  date: string;
-  lapTimesMs: number[];
 }
 
 export interface PublicLogbook {

@@ -72,3 +72,17 @@ export function distancesAlong(x: Column, y: Column): Float64Array {
   }
   return distances;
 }
+
+/** The index of the lowest value from `first` to `last`, both included. */
+export function indexOfLowest(column: Column, first: number, last: number): number {
+  let lowest = first;
+  for (let i = first + 1; i <= last; i += 1) if (column[i]! < column[lowest]!) lowest = i;
+  return lowest;
+}
+
+/** The index of the highest value from `first` to `last`, both included. */
+export function indexOfHighest(column: Column, first: number, last: number): number {
+  let highest = first;
+  for (let i = first + 1; i <= last; i += 1) if (column[i]! > column[highest]!) highest = i;
+  return highest;
+}

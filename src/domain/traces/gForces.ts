@@ -15,6 +15,18 @@ export interface GForces {
   gLon: Float32Array;
 }
 
+/** The angle from one step of a path to the next, positive to the left. */
+export function leftTurnRad(
+  inEast: number,
+  inNorth: number,
+  outEast: number,
+  outNorth: number,
+): number {
+  const across = inEast * outNorth - inNorth * outEast;
+  // A step of no length would otherwise give half a turn, as atan2(0, -0) is π.
+  return across === 0 ? 0 : Math.atan2(across, inEast * outEast + inNorth * outNorth);
+}
+
 function fromSpeedAndCourse({ tMs, lat, lon, speedMps }: Trace): GForces {
   const last = tMs.length - 1;
   const lonShare = metresPerDegreeLon(lat[0] ?? 0) / METRES_PER_DEGREE_LAT;
@@ -34,10 +46,7 @@ function fromSpeedAndCourse({ tMs, lat, lon, speedMps }: Trace): GForces {
     const inNorth = lat[i]! - lat[before]!;
     const outEast = (lon[after]! - lon[i]!) * lonShare;
     const outNorth = lat[after]! - lat[i]!;
-    const leftRad = Math.atan2(
-      inEast * outNorth - inNorth * outEast,
-      inEast * outEast + inNorth * outNorth,
-    );
+    const leftRad = leftTurnRad(inEast, inNorth, outEast, outNorth);
     // The two courses are those at the middle of each step, which are half the span apart.
     gLat[i] = 2 * leftRad * speedMps[i]! * gPerMps;
   }

@@ -1,4 +1,4 @@
-import { type Column, indexAtOrBefore } from './columns';
+import { type Column, indexAtOrBefore, indexOfHighest, indexOfLowest } from './columns';
 import type { Trace } from './trace';
 
 /**
@@ -10,14 +10,11 @@ export function peakIndexes(values: Column, maxPoints: number): number[] {
   const inner = values.length - 2;
   const stretches = Math.floor((maxPoints - 2) / 2);
   const kept = [0];
-  for (let stretch = 0, i = 1; stretch < stretches; stretch += 1) {
+  for (let stretch = 0; stretch < stretches; stretch += 1) {
+    const first = Math.round((stretch * inner) / stretches) + 1;
     const last = Math.round(((stretch + 1) * inner) / stretches);
-    let lowest = i;
-    let highest = i;
-    for (; i <= last; i += 1) {
-      if (values[i]! < values[lowest]!) lowest = i;
-      if (values[i]! > values[highest]!) highest = i;
-    }
+    const lowest = indexOfLowest(values, first, last);
+    const highest = indexOfHighest(values, first, last);
     kept.push(Math.min(lowest, highest));
     if (lowest !== highest) kept.push(Math.max(lowest, highest));
   }

@@ -1,0 +1,77 @@
+import { indexAtOrBefore, indexOfLowest } from '../traces/columns';
+import type { AlignedLap, Comparison } from './compareLaps';
+import { type Corner, findCorners } from './corners';
+
+const CORNERS_LISTED = 3;
+/** Slower receivers cover tens of metres between fixes, and their speed trails their position. */
+const FINE_RATE_HZ = 5;
+/** Smaller differences than these are within the error of GPS. */
+const LEAST = { fineLossMs: 30, coarseLossMs: 100, brakingM: 5, speedMps: 0.5 };
+const BRAKING_G = -0.25;
+const APEX_REACH_MS = 1000;
+
+/** How a lap differed from the reference. A null is too small to tell, or beyond the data's rate. */
+export interface CornerLoss {
+  corner: Corner;
+  lostMs: number;
+  /** Negative is later. */
+  brakedEarlierM: number | null;
+  /** Negative is faster. */
+  apexSlowerMps: number | null;
+  /** Negative is faster. */
+  exitSlowerMps: number | null;
+}
+
+/** Where the hardest braking between two points reached half its force. Null without braking. */
+function brakingPoint({ gLon }: AlignedLap, first: number, last: number): number | null {
+  const hardest = indexOfLowest(gLon, first, last);
+  if (gLon[hardest]! > BRAKING_G) return null;
+  let point = hardest;
+  while (point > 0 && gLon[point - 1]! <= gLon[hardest]! / 2) point -= 1;
+  // Braking that began before the line is outside the lap.
+  return point > 0 ? point : null;
+}
+
+/** The lowest speed near the apex, which holds even when a receiver reports speed late. */
+function apexSpeedMps({ speedMps, elapsedMs }: AlignedLap, apex: number): number {
+  const first = indexAtOrBefore(elapsedMs, elapsedMs[apex]! - APEX_REACH_MS);
+  const last = indexAtOrBefore(elapsedMs, elapsedMs[apex]! + APEX_REACH_MS);
+  return speedMps[indexOfLowest(speedMps, first, last)]!;
+}
+
+/** The corners, at most three, that cost a lap most against the reference, worst first. */
+export function costliestCorners(comparison: Comparison, lapIndex: number): CornerLoss[] {
+  const { laps, stepM } = comparison;
+  const [reference, lap] = [laps[0]!, laps[lapIndex]];
+  if (!lap?.isMatched) return [];
+  const isFine = Math.min(reference.rateHz, lap.rateHz) >= FINE_RATE_HZ;
+  const pointAt = (distanceM: number): number => Math.round(distanceM / stepM);
+
+  const shortfall = (measure: (of: AlignedLap) => number | null, least: number): number | null => {
+    const [target, actual] = [measure(reference), measure(lap)];
+    if (target === null || actual === null || Math.abs(target - actual) < least) return null;
+    return target - actual;
+  };
+
+  const lossIn = (corner: Corner): CornerLoss => {
+    const [start, apex] = [pointAt(corner.startM), pointAt(corner.apexM)];
+    const brakingM = (of: AlignedLap): number | null => {
+      const point = brakingPoint(of, start, apex);
+      return point === null ? null : point * stepM;
+    };
+    const exitMps = (of: AlignedLap): number => of.speedMps[pointAt(corner.exitM)]!;
+    return {
+      corner,
+      lostMs: Math.round(lap.deltaMs[pointAt(corner.endM)]! - lap.deltaMs[start]!),
+      brakedEarlierM: isFine ? shortfall(brakingM, LEAST.brakingM) : null,
+      apexSlowerMps: shortfall((of) => apexSpeedMps(of, apex), LEAST.speedMps),
+      exitSlowerMps: isFine ? shortfall(exitMps, LEAST.speedMps) : null,
+    };
+  };
+
+  return findCorners(comparison)
+    .map(lossIn)
+    .filter((loss) => loss.lostMs >= (isFine ? LEAST.fineLossMs : LEAST.coarseLossMs))
+    .sort((a, b) => b.lostMs - a.lostMs)
+    .slice(0, CORNERS_LISTED);
+}

@@ -1,0 +1,95 @@
+import { placesOf, readAll } from '../traces/columns';
+import type { Course } from './course';
+import { createFollower, type Match, OFF_COURSE_M } from './follower';
+import { type LapPath, pathOf } from './lapPath';
+import type { TracedLap } from './tracedLap';
+
+/** The gap between two laps changes slowly, so it needs measuring only this often. */
+const MATCH_STEP_MS = 500;
+
+interface Drift {
+  x: number;
+  y: number;
+}
+
+/** A lap at the places where the reference lap was at some given times. */
+export interface MatchedLap {
+  /** False when the lap starts or ends somewhere else, as after the line was moved. */
+  isMatched: boolean;
+  /** When the car was at each place, on its session's clock. */
+  traceMs: Float64Array;
+  /** Time lost to the reference by each place: from 0 to exactly the difference in lap time. */
+  deltaMs: Float64Array;
+}
+
+function followPath(course: Course, { tMs, lat, lon }: LapPath, drift: Drift): (Match | null)[] {
+  const follow = createFollower(course);
+  const { x, y } = course.plane;
+  return tMs.map((ms, i) => follow(x(lon[i]!) - drift.x, y(lat[i]!) - drift.y, ms - tMs[0]!));
+}
+
+/** The shift of the whole lap that best explains, by least squares, how far aside it runs. */
+function driftOf(matches: readonly (Match | null)[]): Drift {
+  // Starting from 1 gives no drift along a dead straight path, where any amount would fit.
+  let [xx, yy, xy, towardsX, towardsY] = [1, 1, 0, 0, 0];
+  for (const match of matches) {
+    if (!match) continue;
+    const leftX = -match.headingY;
+    const leftY = match.headingX;
+    xx += leftX * leftX;
+    yy += leftY * leftY;
+    xy += leftX * leftY;
+    towardsX += leftX * match.leftM;
+    towardsY += leftY * match.leftM;
+  }
+  const determinant = xx * yy - xy * xy;
+  return {
+    x: (towardsX * yy - towardsY * xy) / determinant,
+    y: (towardsY * xx - towardsX * xy) / determinant,
+  };
+}
+
+function isNear(match: Match | null | undefined, distanceM: number): boolean {
+  return !!match && Math.abs(match.distanceM - distanceM) <= OFF_COURSE_M;
+}
+
+/** Pairs of the reference's time and the lap's lag behind it, wherever the car made progress. */
+function measureLag(
+  course: Course,
+  lap: TracedLap,
+): { isMatched: boolean; atMs: number[]; lagMs: number[] } {
+  const path = pathOf(lap, MATCH_STEP_MS);
+  const matches = followPath(course, path, driftOf(followPath(course, path, { x: 0, y: 0 })));
+  const startsOnLine = isNear(matches[0], 0);
+  const endsOnLine = isNear(matches.at(-1), course.lengthM);
+
+  const referenceMs = matches.map((match) => match?.referenceMs);
+  if (!startsOnLine) referenceMs[0] = 0;
+  if (!endsOnLine) referenceMs[matches.length - 1] = course.timeMs;
+  const finishMs = referenceMs.at(-1)!;
+
+  const atMs: number[] = [];
+  const lagMs: number[] = [];
+  referenceMs.forEach((ms, i) => {
+    if (ms === undefined || ms > finishMs || ms <= (atMs.at(-1) ?? -Infinity)) return;
+    atMs.push(ms);
+    lagMs.push(path.tMs[i]! - lap.startMs - ms);
+  });
+  return { isMatched: startsOnLine && endsOnLine, atMs, lagMs };
+}
+
+/** `referenceMs` must rise from 0 to the reference's lap time. */
+export function matchLap(course: Course, lap: TracedLap, referenceMs: Float64Array): MatchedLap {
+  const { isMatched, atMs, lagMs } = measureLag(course, lap);
+  const lagsMs = readAll(lagMs, placesOf(atMs, referenceMs));
+  const last = lagsMs.length - 1;
+
+  // Drift moves the line's two crossings a little. Spread what that leaves over the whole lap.
+  const finalDeltaMs = lap.timeMs - course.timeMs;
+  const leftOverMs = finalDeltaMs - (lagsMs[last]! - lagsMs[0]!);
+  const deltaMs = lagsMs.map((ms, i) => ms - lagsMs[0]! + (leftOverMs * i) / last);
+  deltaMs[last] = finalDeltaMs;
+
+  const traceMs = lagsMs.map((ms, i) => lap.startMs + referenceMs[i]! + ms);
+  return { isMatched, traceMs, deltaMs };
+}

@@ -7,11 +7,15 @@ import { pathOf } from './lapPath';
 import { type MatchedLap, matchLap } from './matchLap';
 import { fixesAround, type TracedLap } from './tracedLap';
 
+const FINE_RATE_HZ = 5;
+
 /** A lap on a comparison's distance axis: point `i` of every column is at `i * stepM`. */
 export interface AlignedLap extends LapSpan {
   rateHz: number;
   /** False when the lap starts or ends away from the reference's line, so its delta means little. */
   isMatched: boolean;
+  /** How far the lap's path typically lies from the reference's, once drift is taken out. */
+  scatterM: number;
   elapsedMs: Float64Array;
   /** Time lost to the reference lap so far. It ends at exactly the difference in lap time. */
   deltaMs: Float64Array;
@@ -30,8 +34,13 @@ export interface Comparison {
   laps: AlignedLap[];
 }
 
+/** Slower receivers cover tens of metres between fixes, and their speed trails their position. */
+export function hasFineRate(lap: AlignedLap): boolean {
+  return lap.rateHz >= FINE_RATE_HZ;
+}
+
 function alignLap(course: Course, lap: TracedLap, matched: MatchedLap): AlignedLap {
-  const { isMatched, traceMs, deltaMs } = matched;
+  const { isMatched, scatterM, traceMs, deltaMs } = matched;
   const fixes = fixesAround(lap);
   const { gLat, gLon } = gForcesOf(fixes);
   const amongFixes = placesOf(fixes.tMs, traceMs);
@@ -42,6 +51,7 @@ function alignLap(course: Course, lap: TracedLap, matched: MatchedLap): AlignedL
     timeMs: lap.timeMs,
     rateHz: lap.rateHz ?? rateHzOf(fixes) ?? 0,
     isMatched,
+    scatterM,
     elapsedMs: deltaMs.map((ms, i) => course.elapsedMs[i]! + ms),
     deltaMs,
     lat: readAll(path.lat, alongPath),
@@ -55,7 +65,7 @@ function alignLap(course: Course, lap: TracedLap, matched: MatchedLap): AlignedL
 
 function matchReference({ elapsedMs }: Course, { startMs }: TracedLap): MatchedLap {
   const traceMs = elapsedMs.map((ms) => startMs + ms);
-  return { isMatched: true, traceMs, deltaMs: new Float64Array(elapsedMs.length) };
+  return { isMatched: true, scatterM: 0, traceMs, deltaMs: new Float64Array(elapsedMs.length) };
 }
 
 /** Puts one or more laps on the first one's distance axis, matched by position on track. */

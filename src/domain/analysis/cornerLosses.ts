@@ -1,10 +1,8 @@
 import { indexAtOrBefore, indexOfLowest } from '../traces/columns';
-import type { AlignedLap, Comparison } from './compareLaps';
+import { type AlignedLap, type Comparison, hasFineRate } from './compareLaps';
 import { type Corner, findCorners } from './corners';
 
 const CORNERS_LISTED = 3;
-/** Slower receivers cover tens of metres between fixes, and their speed trails their position. */
-const FINE_RATE_HZ = 5;
 /** Smaller differences than these are within the error of GPS. */
 const LEAST = { fineLossMs: 30, coarseLossMs: 100, brakingM: 5, speedMps: 0.5 };
 const BRAKING_G = -0.25;
@@ -44,7 +42,8 @@ export function costliestCorners(comparison: Comparison, lapIndex: number): Corn
   const { laps, stepM } = comparison;
   const [reference, lap] = [laps[0]!, laps[lapIndex]];
   if (!lap?.isMatched) return [];
-  const isFine = Math.min(reference.rateHz, lap.rateHz) >= FINE_RATE_HZ;
+  const isFine = hasFineRate(reference) && hasFineRate(lap);
+  const leastLossMs = isFine ? LEAST.fineLossMs : LEAST.coarseLossMs;
   const pointAt = (distanceM: number): number => Math.round(distanceM / stepM);
 
   const shortfall = (measure: (of: AlignedLap) => number | null, least: number): number | null => {
@@ -69,9 +68,15 @@ export function costliestCorners(comparison: Comparison, lapIndex: number): Corn
     };
   };
 
+  // Positions that are out sideways are out along the track too, at both ends of the stretch.
+  const doubtMs = ({ startM, endM }: Corner): number => {
+    const msPerM = (atM: number): number => 1000 / reference.speedMps[pointAt(atM)]!;
+    return lap.scatterM * Math.hypot(msPerM(startM), msPerM(endM));
+  };
+
   return findCorners(comparison)
     .map(lossIn)
-    .filter((loss) => loss.lostMs >= (isFine ? LEAST.fineLossMs : LEAST.coarseLossMs))
+    .filter((loss) => loss.lostMs >= Math.max(leastLossMs, doubtMs(loss.corner)))
     .sort((a, b) => b.lostMs - a.lostMs)
     .slice(0, CORNERS_LISTED);
 }

@@ -1,10 +1,10 @@
 import { planeAround } from '../geo';
 import { indexOfHighest, indexOfLowest, placesOf, readAll } from '../traces/columns';
 import { leftTurnRad } from '../traces/gForces';
-import type { AlignedLap, Comparison } from './compareLaps';
+import { type AlignedLap, type Comparison, hasFineRate } from './compareLaps';
 
-/** Turning is measured over this long to each side, which even a 1 Hz trace supports. */
-const TURN_REACH_MS = 1000;
+/** Turning is measured over this long to each side. A phone's zigzags need longer to cancel. */
+const TURN_REACH_MS = { fine: 1000, coarse: 2500 };
 const LEAST_TURN = { degreesPerSecond: 6, degrees: 25 };
 /** A corner's stretch opens this far before the reference slows, to take in earlier braking. */
 const APPROACH_M = 50;
@@ -27,7 +27,9 @@ interface Turn {
 }
 
 /** In degrees a second, positive to the left. */
-function turnRatesOf({ elapsedMs, lat, lon }: AlignedLap): Float64Array {
+function turnRatesOf(lap: AlignedLap): Float64Array {
+  const { elapsedMs, lat, lon } = lap;
+  const reachMs = hasFineRate(lap) ? TURN_REACH_MS.fine : TURN_REACH_MS.coarse;
   const plane = planeAround({ lat: lat[0]!, lon: lon[0]! });
   const x = lon.map(plane.x);
   const y = lat.map(plane.y);
@@ -36,9 +38,9 @@ function turnRatesOf({ elapsedMs, lat, lon }: AlignedLap): Float64Array {
     const places = placesOf(elapsedMs, shiftedMs);
     return { x: readAll(x, places), y: readAll(y, places) };
   };
-  const before = shiftedBy(-TURN_REACH_MS);
-  const after = shiftedBy(TURN_REACH_MS);
-  const ratePerRad = 180 / Math.PI / (TURN_REACH_MS / 1000);
+  const before = shiftedBy(-reachMs);
+  const after = shiftedBy(reachMs);
+  const ratePerRad = 180 / Math.PI / (reachMs / 1000);
   return x.map((hereX, i) => {
     const hereY = y[i]!;
     const turnRad = leftTurnRad(

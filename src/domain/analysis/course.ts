@@ -40,3 +40,10 @@ export function courseOf(reference: TracedLap): Course {
     elapsedMs: readAll(path.tMs, places).map((tMs) => tMs - reference.startMs),
   };
 }
+
+/** The reference lap's time at a distance. It carries on at the same speed beyond either end. */
+export function referenceMsAt({ elapsedMs, stepM }: Course, distanceM: number): number {
+  const place = distanceM / stepM;
+  const from = Math.min(elapsedMs.length - 2, Math.max(0, Math.floor(place)));
+  return elapsedMs[from]! + (elapsedMs[from + 1]! - elapsedMs[from]!) * (place - from);
+}

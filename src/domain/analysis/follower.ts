@@ -1,5 +1,5 @@
 import { LONGEST_STEP_MS } from '../traces/survey';
-import type { Course } from './course';
+import { type Course, referenceMsAt } from './course';
 
 /** Further than this from the course, the car is taken to be somewhere else. */
 export const OFF_COURSE_M = 50;
@@ -49,13 +49,6 @@ function matchNear(course: Course, x: number, y: number, guessM: number, slackM:
     headingX,
     headingY,
   };
-}
-
-/** Carries on at the same speed beyond either end of the course. */
-export function referenceMsAt({ elapsedMs, stepM }: Course, distanceM: number): number {
-  const place = distanceM / stepM;
-  const from = Math.min(elapsedMs.length - 2, Math.max(0, Math.floor(place)));
-  return elapsedMs[from]! + (elapsedMs[from + 1]! - elapsedMs[from]!) * (place - from);
 }
 
 interface Move {

@@ -1,3 +1,4 @@
+import { median, rootMeanSquare } from 'simple-statistics';
 import { placesOf, readAll } from '../traces/columns';
 import type { Course } from './course';
 import { createFollower, type Match, OFF_COURSE_M } from './follower';
@@ -6,6 +7,9 @@ import type { TracedLap } from './tracedLap';
 
 /** The gap between two laps changes slowly, so it needs measuring only this often. */
 const MATCH_STEP_MS = 500;
+/** A stretch this many times further aside than usual, such as the pit lane, is not drift. */
+const DETOUR_FACTOR = 4;
+const NO_DRIFT: Drift = { x: 0, y: 0 };
 
 interface Drift {
   x: number;
@@ -14,12 +18,18 @@ interface Drift {
 
 /** A lap at the places where the reference lap was at some given times. */
 export interface MatchedLap {
-  /** False when the lap starts or ends somewhere else, as after the line was moved. */
   isMatched: boolean;
+  scatterM: number;
   /** When the car was at each place, on its session's clock. */
   traceMs: Float64Array;
   /** Time lost to the reference by each place: from 0 to exactly the difference in lap time. */
   deltaMs: Float64Array;
+}
+
+/** The lap's lag behind the reference, at the reference's times, wherever the car made progress. */
+interface Lag extends Pick<MatchedLap, 'isMatched' | 'scatterM'> {
+  atMs: number[];
+  lagMs: number[];
 }
 
 function followPath(course: Course, { tMs, lat, lon }: LapPath, drift: Drift): (Match | null)[] {
@@ -30,10 +40,14 @@ function followPath(course: Course, { tMs, lat, lon }: LapPath, drift: Drift): (
 
 /** The shift of the whole lap that best explains, by least squares, how far aside it runs. */
 function driftOf(matches: readonly (Match | null)[]): Drift {
+  const found = matches.filter((match) => match !== null);
+  if (found.length === 0) return NO_DRIFT;
+  const furthestM = DETOUR_FACTOR * median(found.map((match) => match.offM));
+
   // Starting from 1 gives no drift along a dead straight path, where any amount would fit.
   let [xx, yy, xy, towardsX, towardsY] = [1, 1, 0, 0, 0];
-  for (const match of matches) {
-    if (!match) continue;
+  for (const match of found) {
+    if (match.offM > furthestM) continue;
     const leftX = -match.headingY;
     const leftY = match.headingX;
     xx += leftX * leftX;
@@ -53,13 +67,9 @@ function isNear(match: Match | null | undefined, distanceM: number): boolean {
   return !!match && Math.abs(match.distanceM - distanceM) <= OFF_COURSE_M;
 }
 
-/** Pairs of the reference's time and the lap's lag behind it, wherever the car made progress. */
-function measureLag(
-  course: Course,
-  lap: TracedLap,
-): { isMatched: boolean; atMs: number[]; lagMs: number[] } {
+function measureLag(course: Course, lap: TracedLap): Lag {
   const path = pathOf(lap, MATCH_STEP_MS);
-  const matches = followPath(course, path, driftOf(followPath(course, path, { x: 0, y: 0 })));
+  const matches = followPath(course, path, driftOf(followPath(course, path, NO_DRIFT)));
   const startsOnLine = isNear(matches[0], 0);
   const endsOnLine = isNear(matches.at(-1), course.lengthM);
 
@@ -75,12 +85,13 @@ function measureLag(
     atMs.push(ms);
     lagMs.push(path.tMs[i]! - lap.startMs - ms);
   });
-  return { isMatched: startsOnLine && endsOnLine, atMs, lagMs };
+  const scatterM = rootMeanSquare(matches.map((match) => match?.leftM ?? 0));
+  return { isMatched: startsOnLine && endsOnLine, scatterM, atMs, lagMs };
 }
 
 /** `referenceMs` must rise from 0 to the reference's lap time. */
 export function matchLap(course: Course, lap: TracedLap, referenceMs: Float64Array): MatchedLap {
-  const { isMatched, atMs, lagMs } = measureLag(course, lap);
+  const { isMatched, scatterM, atMs, lagMs } = measureLag(course, lap);
   const lagsMs = readAll(lagMs, placesOf(atMs, referenceMs));
   const last = lagsMs.length - 1;
 
@@ -91,5 +102,5 @@ export function matchLap(course: Course, lap: TracedLap, referenceMs: Float64Arr
   deltaMs[last] = finalDeltaMs;
 
   const traceMs = lagsMs.map((ms, i) => lap.startMs + referenceMs[i]! + ms);
-  return { isMatched, traceMs, deltaMs };
+  return { isMatched, scatterM, traceMs, deltaMs };
 }

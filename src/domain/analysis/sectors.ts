@@ -1,6 +1,5 @@
 import { min, sum } from 'simple-statistics';
-import { courseOf } from './course';
-import { referenceMsAt } from './follower';
+import { courseOf, referenceMsAt } from './course';
 import { matchLap } from './matchLap';
 import type { TracedLap } from './tracedLap';
 

@@ -6,6 +6,8 @@ export type ChosenLap = CutLap & Pick<Lap, 'driverChoice' | 'valid'>;
 
 function overlapMs({ startMs, timeMs }: EarlierLap, lap: CutLap): number {
   if (startMs === null) return 0;
+  // An out-lap is part of a lap. Made valid by a timed lap's choice, it would be a false best.
+  if (lap.invalidReason === 'outLap' && startMs > 0) return 0;
   return Math.min(startMs + timeMs, endMsOf(lap)) - Math.max(startMs, lap.startMs);
 }
 

@@ -5,6 +5,7 @@ import {
   isUnbroken,
   isUsualDistance,
   type MeasuredLap,
+  measureLap,
   measureLaps,
   usualDistanceM,
 } from './judgeLaps';
@@ -23,8 +24,12 @@ function dropTooSoon(timesMs: readonly number[]): number[] {
 
 /** The near misses that cut a lap into pieces of one lap's length each. Empty if none do. */
 function splitsOf(lap: MeasuredLap, missesMs: number[], oneLapM: number, survey: Survey): number[] {
-  const isOneLap = (fromMs: number, toMs: number): boolean =>
-    isUsualDistance(survey.odometerM(toMs) - survey.odometerM(fromMs), oneLapM);
+  const isOneLap = (fromMs: number, toMs: number): boolean => {
+    const { distanceM, hasGap } = measureLap(survey, fromMs, toMs);
+    // A gap is measured as a straight line, so a lap that holds one comes out short.
+    const isCutShort = hasGap && distanceM > oneLapM / 2 && distanceM < oneLapM;
+    return isCutShort || isUsualDistance(distanceM, oneLapM);
+  };
   const splitsMs: number[] = [];
   for (const missMs of missesMs.filter((tMs) => tMs > lap.startMs && tMs < endMsOf(lap))) {
     if (isOneLap(splitsMs.at(-1) ?? lap.startMs, missMs)) splitsMs.push(missMs);

@@ -5,7 +5,7 @@ import { indexAtOrBefore } from '../traces/columns';
 import { positionAt } from '../traces/measures';
 import { surveyOf } from '../traces/survey';
 import { thinTrace } from '../traces/thin';
-import type { Trace } from '../traces/trace';
+import { durationMsOf, type Trace } from '../traces/trace';
 import { beamAcrossPath, LEAST_HALF_WIDTH_M, lineAlong, type LineWithEnds } from './beam';
 import { cutLaps } from './cutLaps';
 import { isUsualDistance } from './judgeLaps';
@@ -13,8 +13,10 @@ import { type CutLap, endMsOf } from './lap';
 import { findPasses } from './passes';
 import { squareLine } from './squareLine';
 
-const SEARCH_STEP_MS = 1000;
-const MOST_TRIALS = 32;
+/** Every trial cuts the whole trace, so it is thinned first, and more so when it is long. */
+const SEARCH_STEP_MS = { usual: 1000, long: 2000 };
+const LONG_TRACE_MS = 30 * 60_000;
+const MOST_TRIALS = 24;
 /** Faster than anyone drives round a paddock. */
 const ON_TRACK_MPS = 8;
 /** How far the car must follow its earlier path to show a circuit, and not just a crossroads. */
@@ -105,6 +107,7 @@ function lineFromPath(trace: Trace): LineWithEnds | null {
 export function suggestLine(trace: Trace, hints: LineHints = {}): LineWithEnds | null {
   const fromGate = hints.gate && lineFromGate(trace, hints.gate);
   if (fromGate) return fromGate;
-  const thinned = thinTrace(trace, SEARCH_STEP_MS);
+  const isLong = durationMsOf(trace) > LONG_TRACE_MS;
+  const thinned = thinTrace(trace, isLong ? SEARCH_STEP_MS.long : SEARCH_STEP_MS.usual);
   return lineFromMarks(thinned, hints.lapMarksMs ?? []) ?? lineFromPath(thinned);
 }

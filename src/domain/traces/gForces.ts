@@ -27,6 +27,17 @@ export function leftTurnRad(
   return across === 0 ? 0 : Math.atan2(across, inEast * outEast + inNorth * outNorth);
 }
 
+/** The median of each value and its neighbours: a jump in a phone's position is no swerve. */
+function withoutSpikes(values: Float32Array): Float32Array {
+  const steady = values.slice();
+  for (let i = 1, last = values.length - 1; i < last; i += 1) {
+    const rise = values[i]! - values[i - 1]!;
+    const fall = values[i]! - values[i + 1]!;
+    if (rise * fall > 0) steady[i] = values[Math.abs(rise) < Math.abs(fall) ? i - 1 : i + 1]!;
+  }
+  return steady;
+}
+
 function fromSpeedAndCourse({ tMs, lat, lon, speedMps }: Trace): GForces {
   const last = tMs.length - 1;
   const lonShare = metresPerDegreeLon(lat[0] ?? 0) / METRES_PER_DEGREE_LAT;
@@ -50,7 +61,7 @@ function fromSpeedAndCourse({ tMs, lat, lon, speedMps }: Trace): GForces {
     // The two courses are those at the middle of each step, which are half the span apart.
     gLat[i] = 2 * leftRad * speedMps[i]! * gPerMps;
   }
-  return { gLat, gLon };
+  return { gLat: withoutSpikes(gLat), gLon };
 }
 
 /** The source's own car-aligned channels, else G worked out from speed and course. */

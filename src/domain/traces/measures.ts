@@ -1,20 +1,19 @@
-import { median } from 'simple-statistics';
+import { mean, median } from 'simple-statistics';
 import { distanceM, type GeoPoint, METRES_PER_DEGREE_LAT, metresPerDegreeLon } from '../geo';
 import { placeOf, readAt } from './columns';
 import type { Trace } from './trace';
 
-/** Loggers round their clocks, so one step says little about the rate. */
-const STEPS_PER_SAMPLE = 20;
+const MOST_STEPS_SAMPLED = 2000;
 
-/** The usual number of fixes a second, whatever the gaps. Null with fewer than two fixes. */
+/** The receiver's fixes a second, whatever it dropped. Null with fewer than two fixes. */
 export function rateHzOf({ tMs }: Trace): number | null {
   if (tMs.length < 2) return null;
-  const steps = Math.min(STEPS_PER_SAMPLE, Math.ceil(tMs.length / STEPS_PER_SAMPLE));
-  const ratesHz: number[] = [];
-  for (let i = steps; i < tMs.length; i += steps) {
-    ratesHz.push((steps * 1000) / (tMs[i]! - tMs[i - steps]!));
-  }
-  const rateHz = median(ratesHz);
+  const stride = Math.ceil(tMs.length / MOST_STEPS_SAMPLED);
+  const stepsMs: number[] = [];
+  for (let i = 1; i < tMs.length; i += stride) stepsMs.push(tMs[i]! - tMs[i - 1]!);
+  // Loggers round their clocks, so the median step alone can be a tenth out.
+  const longestUnbrokenMs = 1.5 * median(stepsMs);
+  const rateHz = 1000 / mean(stepsMs.filter((stepMs) => stepMs <= longestUnbrokenMs));
   return rateHz >= 1 ? Math.round(rateHz) : Number(rateHz.toPrecision(1));
 }
 

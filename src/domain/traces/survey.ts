@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE_LAT, metresPerDegreeLon } from '../geo';
-import { placeOf, readAt } from './columns';
+import { indexAtOrBefore, placeOf, readAt } from './columns';
 import type { Trace } from './trace';
 
 /** Fixes further apart than this have a GPS gap between them. */
@@ -8,7 +8,7 @@ export const LONGEST_STEP_MS = 5000;
 export const STOPPED_MPS = 1;
 const SHORTEST_STOP_MS = 5000;
 /** Measured in shorter steps, a receiver's shake would count as distance. */
-const ODOMETER_STEP_MS = 200;
+const ODOMETER_STEP_MS = 500;
 
 export interface Interval {
   fromMs: number;
@@ -27,11 +27,10 @@ export interface Survey {
 
 function findGaps({ tMs }: Trace): Interval[] {
   const gaps: Interval[] = [];
-  let fromMs = tMs[0]!;
-  for (let i = 1, count = tMs.length; i < count; i += 1) {
-    const toMs = tMs[i]!;
-    if (toMs - fromMs > LONGEST_STEP_MS) gaps.push({ fromMs, toMs });
-    fromMs = toMs;
+  for (let i = 0; i < tMs.length - 1;) {
+    const furthest = indexAtOrBefore(tMs, tMs[i]! + LONGEST_STEP_MS);
+    if (furthest === i) gaps.push({ fromMs: tMs[i]!, toMs: tMs[i + 1]! });
+    i = Math.max(furthest, i + 1);
   }
   return gaps;
 }
@@ -53,14 +52,16 @@ function readOdometer({ tMs, lat, lon }: Trace): { timesMs: number[]; readingsM:
   const readingsM = [0];
   let from = 0;
   let totalM = 0;
+  let dueMs = ODOMETER_STEP_MS;
   for (let i = 1, last = tMs.length - 1; i <= last; i += 1) {
-    if (tMs[i]! - tMs[from]! < ODOMETER_STEP_MS && i < last) continue;
+    if (tMs[i]! < dueMs && i < last) continue;
     const eastM = (lon[i]! - lon[from]!) * lonScale;
     const northM = (lat[i]! - lat[from]!) * METRES_PER_DEGREE_LAT;
     totalM += Math.sqrt(eastM * eastM + northM * northM);
     timesMs.push(tMs[i]!);
     readingsM.push(totalM);
     from = i;
+    dueMs = tMs[i]! + ODOMETER_STEP_MS;
   }
   return { timesMs, readingsM };
 }

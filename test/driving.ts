@@ -1,6 +1,6 @@
 import { planeAround } from '../src/domain/geo';
 import type { TimingLine } from '../src/domain/timingLine';
-import { placeOf } from '../src/domain/traces/columns';
+import { distancesAlong, placeOf, readAt } from '../src/domain/traces/columns';
 import type { Trace } from '../src/domain/traces/trace';
 
 // A round track, driven anticlockwise at a steady speed, so a test can name exact lap times.
@@ -77,6 +77,22 @@ export function driveLoops(options: { loops: number; lapSeconds?: number; rateHz
 /** An out-lap, then timed laps of exactly these lengths. */
 export function driveLaps(lapSeconds: readonly number[], { rateHz = 1 } = {}) {
   return drive([lapSeconds[0] ?? 90, ...lapSeconds], rateHz);
+}
+
+/** Metres east and north of the line. */
+export type Waypoint = [x: number, y: number];
+
+/** Straight from each waypoint to the next at a steady speed, with a fix a second. */
+export function driveRoute(waypoints: readonly Waypoint[], { speedMps }: { speedMps: number }) {
+  const x = waypoints.map((waypoint) => waypoint[0]);
+  const y = waypoints.map((waypoint) => waypoint[1]);
+  const distancesM = distancesAlong(x, y);
+  const length = Math.floor(distancesM.at(-1)! / speedMps) + 1;
+  const fixes = Array.from({ length }, (_, second) => {
+    const place = placeOf(distancesM, second * speedMps);
+    return { tMs: second * 1000, ...loopPlane.toGeo(readAt(x, place), readAt(y, place)), speedMps };
+  });
+  return traceOf(fixes);
 }
 
 /** The trace with GPS lost between two times. */

@@ -76,6 +76,16 @@ it('shows a stop where it happened', () => {
   expect(valueAt(deltaMs, 0.55)).toBeCloseTo(30_000, -2);
 });
 
+it('keeps time running forwards against a reference that stood on the line', () => {
+  const trace = driveLoops({ loops: 2, rateHz: 25 });
+  const [standing] = timedLaps(withStop(trace, { atMs: 86_880, seconds: 200 }), startFinish);
+  const [lap] = timedLaps(trace, { kind: 'centre', centre: pointOnLoop(-0.002) });
+
+  const { elapsedMs } = against(standing!, lap!);
+
+  expect(elapsedMs).toEqual(elapsedMs.slice().sort());
+});
+
 it('says so when a lap was timed on another line', () => {
   const trace = driveLoops({ loops: 3 });
   const [elsewhere] = timedLaps(trace, { kind: 'centre', centre: pointOnLoop(0.3) });

@@ -93,14 +93,12 @@ function measureLag(course: Course, lap: TracedLap): Lag {
 export function matchLap(course: Course, lap: TracedLap, referenceMs: Float64Array): MatchedLap {
   const { isMatched, scatterM, atMs, lagMs } = measureLag(course, lap);
   const lagsMs = readAll(lagMs, placesOf(atMs, referenceMs));
-  const last = lagsMs.length - 1;
-
-  // Drift moves the line's two crossings a little. Spread what that leaves over the whole lap.
-  const finalDeltaMs = lap.timeMs - course.timeMs;
-  const leftOverMs = finalDeltaMs - (lagsMs[last]! - lagsMs[0]!);
-  const deltaMs = lagsMs.map((ms, i) => ms - lagsMs[0]! + (leftOverMs * i) / last);
-  deltaMs[last] = finalDeltaMs;
-
   const traceMs = lagsMs.map((ms, i) => lap.startMs + referenceMs[i]! + ms);
+  const last = traceMs.length - 1;
+
+  // Drift moves the line's two crossings a little, so stretch the lap to its measured time.
+  const stretch = lap.timeMs / (traceMs[last]! - traceMs[0]!);
+  const deltaMs = traceMs.map((ms, i) => (ms - traceMs[0]!) * stretch - referenceMs[i]!);
+  deltaMs[last] = lap.timeMs - course.timeMs;
   return { isMatched, scatterM, traceMs, deltaMs };
 }

@@ -3,7 +3,7 @@ import { surveyOf } from '../traces/survey';
 import type { Trace } from '../traces/trace';
 import { crossingsAmong } from './crossings';
 import { judgeLaps, type MeasuredLap, measureLap, measureLaps } from './judgeLaps';
-import { type CutLap, endMsOf } from './lap';
+import type { CutLap } from './lap';
 import { findPasses } from './passes';
 import { squareLine } from './squareLine';
 

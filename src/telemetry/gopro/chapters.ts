@@ -18,7 +18,7 @@ function firstGpsOf(clip: Clip): GpsBatch {
 /** UTC at the shared clock's zero. A median, as a file's first UTC can be seconds out. */
 export function utcOriginMsOf({ batches, startMs }: PlacedClip): number | null {
   const origins = batches
-    .filter(({ gps }) => gps.fixes.length > 0 && gps.utcMs !== null)
+    .filter(({ gps }) => gps.locked && gps.utcMs !== null)
     .map(({ gps, atMs }) => gps.utcMs! - startMs - atMs);
   return origins.length > 0 ? median(origins) : null;
 }

@@ -35,7 +35,7 @@ interface FilmedBatch {
 }
 
 function realTimeMsOf(gps: GpsBatch): number | null {
-  return gps.stampMs ?? (gps.fixes.length > 0 ? gps.utcMs : null);
+  return gps.stampMs ?? (gps.locked ? gps.utcMs : null);
 }
 
 function keepsRealTime(filmed: readonly FilmedBatch[]): boolean {
@@ -93,13 +93,14 @@ export async function readClip(
   const losses = await readPayloads(video, checkpoint, ({ gps, frameStampMs }, videoMs) => {
     payloads += 1;
     if (!gps) return;
-    fixes += gps.fixes.length;
+    if (gps.locked) fixes += gps.readings;
     if (fixes > LIMITS.fixes) throw new ImportRefusal('tooManyFixes');
     filmed.push({ gps, frameStampMs, videoMs });
   });
   if (payloads === 0) throw new ImportRefusal('damagedVideo');
 
   const playsInRealTime = video.movie !== null && keepsRealTime(filmed);
+  await checkpoint(1);
   return {
     ...losses,
     fileIndex,

@@ -1,9 +1,9 @@
 import { median } from 'simple-statistics';
 import { distanceM } from '../../domain/geo';
 import type { Checkpoint } from '../../domain/longJob';
-import { TraceBuilder, type BuiltTrace } from '../../domain/traces/TraceBuilder';
+import { TraceBuilder, type BuiltTrace, type RawFix } from '../../domain/traces/TraceBuilder';
 import type { TimedBatch } from './clip';
-import type { LockedFix } from './payload';
+import { lockedFixesOf } from './payload';
 
 /** A batch whose step is this much longer than usual is followed by a gap. */
 const LONGEST_STEP_RATIO = 1.25;
@@ -27,7 +27,7 @@ function stepsMsOf(batches: readonly TimedBatch[]): number[] {
 }
 
 /** The batch in which lock is gained can be marked locked throughout, stale readings and all. */
-function sinceLastLeap(fixes: LockedFix[]): LockedFix[] {
+function sinceLastLeap(fixes: RawFix[]): RawFix[] {
   let from = fixes.length - 1;
   while (from > 0 && distanceM(fixes[from - 1]!, fixes[from]!) < LEAP_M) from -= 1;
   return fixes.slice(from);
@@ -38,6 +38,7 @@ export async function traceOfBatches(
   allBatches: readonly TimedBatch[],
   checkpoint: Checkpoint,
 ): Promise<BuiltTrace | null> {
+  await checkpoint(0);
   const batches = allBatches.filter(isInOrder);
   await checkpoint(0);
   const stepsMs = stepsMsOf(batches);
@@ -46,10 +47,9 @@ export async function traceOfBatches(
   for (let at = 0; at < batches.length; at += 1) {
     await checkpoint(at / batches.length);
     const { gps, atMs } = batches[at]!;
-    for (const { index, lat, lon, speedMps } of wasLocked ? gps.fixes : sinceLastLeap(gps.fixes)) {
-      builder.add({ timeMs: atMs + index * stepsMs[at]!, lat, lon, speedMps });
-    }
-    wasLocked = gps.fixes.length > 0;
+    const fixes = lockedFixesOf(gps, atMs, stepsMs[at]!);
+    for (const fix of wasLocked ? fixes : sinceLastLeap(fixes)) builder.add(fix);
+    wasLocked = gps.locked !== null;
   }
   return builder.build();
 }

@@ -1,17 +1,29 @@
-import type { GeoPoint } from '../../domain/geo';
-import { textOf } from '../mp4/fields';
-import { itemFinder, numberIn, type Item } from './items';
+import type { RawFix } from '../../domain/traces/TraceBuilder';
+import { findStreams, numberIn, type Item, type Stream } from './items';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const LONGEST_RECORDING_MS = 30 * DAY_MS;
 const YEAR_2000_MS = Date.UTC(2000, 0, 1);
-/** A reading starts with 32-bit fields in this order. Only GPS9 has the last two. */
-const FIELD = { lat: 0, lon: 1, speed: 3, days: 5, seconds: 6 };
-const GPS9_LOCK_AT = 30;
+const YEAR_2100_MS = Date.UTC(2100, 0, 1);
 
-export interface LockedFix extends GeoPoint {
-  /** Its place among the batch's readings, locked or not. */
-  index: number;
-  speedMps: number;
+// Where each field lies in a reading. Only GPS9 has those after the speed.
+const LAT_AT = 0;
+const LON_AT = 4;
+const SPEED_AT = 12;
+const DAYS_AT = 20;
+const SECONDS_AT = 24;
+const LOCK_AT = 30;
+const GPS5_BYTES = 20;
+const GPS9_BYTES = 32;
+
+/** Kept as the camera packed them, in a fifth of the memory that fixes take. */
+interface PackedReadings {
+  data: DataView;
+  readingBytes: number;
+  hasLockPerReading: boolean;
+  latDivisor: number;
+  lonDivisor: number;
+  speedDivisor: number;
 }
 
 /** The GPS readings of one payload. */
@@ -24,7 +36,8 @@ export interface GpsBatch {
   /** Near the first reading. Not to be trusted without a lock. */
   utcMs: number | null;
   lateMs: number;
-  fixes: LockedFix[];
+  /** Null when no reading had a lock. Such readings can look real, but aren't. */
+  locked: PackedReadings | null;
 }
 
 /** One sample of the telemetry track: about a second of every sensor. */
@@ -34,95 +47,106 @@ export interface Payload {
   gps: GpsBatch | null;
 }
 
-type Stream = Partial<Record<string, Item>>;
-
-const findDevices = itemFinder('DEVC');
-const findStreams = itemFinder('STRM');
-const findSensors = itemFinder('SHUT', 'GPS5', 'GPS9');
-const findNotes = itemFinder('STMP', 'TSMP', 'TIMO', 'SCAL', 'GPSF', 'GPSU');
-
-function isLocked(lock: number): boolean {
-  return lock === 2 || lock === 3;
+function isLock(value: number): boolean {
+  return value === 2 || value === 3;
 }
 
 function stampMsOf({ STMP }: Stream): number | null {
-  return STMP ? numberIn(STMP) / 1000 : null;
+  if (!STMP) return null;
+  const stampMs = numberIn(STMP) / 1000;
+  if (stampMs >= 0 && stampMs <= LONGEST_RECORDING_MS) return stampMs;
+  throw new RangeError('A stamp lies outside any recording');
 }
 
 /** `SCAL` holds one divisor for all fields, or one for each. */
-function divisorOf({ SCAL }: Stream, field: number): number {
+function divisorOf({ SCAL }: Stream, fieldAt: number): number {
   if (!SCAL) return 1;
-  return numberIn(SCAL, SCAL.data.byteLength <= 8 ? 0 : field);
+  return numberIn(SCAL, SCAL.data.byteLength <= 8 ? 0 : fieldAt / 4);
 }
 
 /** `GPSU` reads `yymmddhhmmss.sss`. */
 function gps5UtcMs({ GPSU }: Stream): number | null {
-  const parts = GPSU && /^(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)\.(\d{3})/.exec(textOf(GPSU.data));
-  if (!parts) return null;
-  const [, year, month, day, hours, minutes, seconds, ms] = parts.map(Number);
-  return Date.UTC(2000 + year!, month! - 1, day, hours, minutes, seconds, ms);
+  if (!GPSU) return null;
+  const digit = (at: number): number => GPSU.data.getUint8(at) & 0x0f;
+  const pair = (at: number): number => digit(at) * 10 + digit(at + 1);
+  const ms = pair(13) * 10 + digit(15);
+  return Date.UTC(2000 + pair(0), pair(2) - 1, pair(4), pair(6), pair(8), pair(10), ms);
 }
 
-function gps9UtcMs(stream: Stream, { data, elementBytes }: Item, index: number): number | null {
-  const valueOf = (field: number): number =>
-    data.getInt32(index * elementBytes + field * 4) / divisorOf(stream, field);
-  const utcMs = YEAR_2000_MS + valueOf(FIELD.days) * DAY_MS + valueOf(FIELD.seconds) * 1000;
-  return Number.isNaN(new Date(utcMs).getTime()) ? null : utcMs;
+function gps9UtcMs(stream: Stream, { data }: Item): number | null {
+  const valueAt = (at: number): number => data.getInt32(at) / divisorOf(stream, at);
+  const utcMs = YEAR_2000_MS + valueAt(DAYS_AT) * DAY_MS + valueAt(SECONDS_AT) * 1000;
+  return utcMs >= YEAR_2000_MS && utcMs < YEAR_2100_MS ? utcMs : null;
 }
 
-/** Readings without a lock can look real, so they are dropped whatever they hold. */
-function lockedFixes(stream: Stream, { key, data, elementBytes }: Item): LockedFix[] {
-  const hasLockPerFix = key === 'GPS9';
-  if (!hasLockPerFix && !(stream.GPSF && isLocked(numberIn(stream.GPSF)))) return [];
-
-  const latDivisor = divisorOf(stream, FIELD.lat);
-  const lonDivisor = divisorOf(stream, FIELD.lon);
-  const speedDivisor = divisorOf(stream, FIELD.speed);
-  const fixes: LockedFix[] = [];
-  for (let at = 0; at < data.byteLength; at += elementBytes) {
-    if (hasLockPerFix && !isLocked(data.getUint16(at + GPS9_LOCK_AT))) continue;
-    fixes.push({
-      index: at / elementBytes,
-      lat: data.getInt32(at + FIELD.lat * 4) / latDivisor,
-      lon: data.getInt32(at + FIELD.lon * 4) / lonDivisor,
-      speedMps: data.getInt32(at + FIELD.speed * 4) / speedDivisor,
-    });
+function hasAnyLock({ GPS9, GPSF }: Stream): boolean {
+  if (!GPS9) return GPSF !== undefined && isLock(numberIn(GPSF));
+  for (let at = 0; at < GPS9.data.byteLength; at += GPS9.elementBytes) {
+    if (isLock(GPS9.data.getUint16(at + LOCK_AT))) return true;
   }
-  return fixes;
+  return false;
+}
+
+function pack(stream: Stream, { data, elementBytes }: Item): PackedReadings {
+  const { buffer, byteOffset, byteLength } = data;
+  return {
+    // A copy, so that the rest of the payload can be freed.
+    data: new DataView(buffer.slice(byteOffset, byteOffset + byteLength)),
+    readingBytes: elementBytes,
+    hasLockPerReading: stream.GPS9 !== undefined,
+    latDivisor: divisorOf(stream, LAT_AT),
+    lonDivisor: divisorOf(stream, LON_AT),
+    speedDivisor: divisorOf(stream, SPEED_AT),
+  };
 }
 
 function parseBatch(stream: Stream): GpsBatch | null {
   const item = stream.GPS9 ?? stream.GPS5;
   if (!item || item.data.byteLength === 0) return null;
+  if (item.elementBytes < (stream.GPS9 ? GPS9_BYTES : GPS5_BYTES)) {
+    throw new RangeError('A reading is too short for its fields');
+  }
   const readings = item.data.byteLength / item.elementBytes;
-  const fixes = lockedFixes(stream, item);
   return {
     readings,
     readingsBefore: stream.TSMP ? numberIn(stream.TSMP) - readings : 0,
     stampMs: stampMsOf(stream),
-    utcMs: stream.GPS9 ? gps9UtcMs(stream, item, fixes[0]?.index ?? 0) : gps5UtcMs(stream),
+    utcMs: stream.GPS9 ? gps9UtcMs(stream, item) : gps5UtcMs(stream),
     lateMs: stream.TIMO ? numberIn(stream.TIMO) * 1000 : 0,
-    fixes,
+    locked: hasAnyLock(stream) ? pack(stream, item) : null,
   };
 }
 
 /** Null for bytes that are no payload. Throws a RangeError for a damaged one. */
 export function parsePayload(content: DataView): Payload | null {
-  const devices = findDevices(content);
-  if (devices.length === 0) return null;
-
-  const streams: Partial<Record<string, Stream>> = {};
-  for (const { data } of devices.flatMap((device) => findStreams(device.data))) {
-    const sensor = findSensors(data)[0];
-    if (!sensor) continue;
-    const stream: Stream = { [sensor.key]: sensor };
-    for (const note of findNotes(data)) stream[note.key] = note;
-    streams[sensor.key] ??= stream;
-  }
+  const streams = findStreams(content);
+  if (!streams) return null;
   // The HERO11 writes the same fixes to both streams.
   const gps = streams.GPS9 ?? streams.GPS5;
   return {
     frameStampMs: streams.SHUT ? stampMsOf(streams.SHUT) : null,
     gps: gps ? parseBatch(gps) : null,
   };
+}
+
+/** A reading without a lock still takes its turn in time, so that a gap stays a gap. */
+export function lockedFixesOf(
+  { locked, readings }: GpsBatch,
+  atMs: number,
+  stepMs: number,
+): RawFix[] {
+  if (!locked) return [];
+  const { data, readingBytes, hasLockPerReading, latDivisor, lonDivisor, speedDivisor } = locked;
+  const fixes: RawFix[] = [];
+  for (let index = 0; index < readings; index += 1) {
+    const at = index * readingBytes;
+    if (hasLockPerReading && !isLock(data.getUint16(at + LOCK_AT))) continue;
+    fixes.push({
+      timeMs: atMs + index * stepMs,
+      lat: data.getInt32(at + LAT_AT) / latDivisor,
+      lon: data.getInt32(at + LON_AT) / lonDivisor,
+      speedMps: data.getInt32(at + SPEED_AT) / speedDivisor,
+    });
+  }
+  return fixes;
 }

@@ -43,6 +43,7 @@ export async function readGoPro(
   checkpoint: Checkpoint,
 ): Promise<Recording> {
   const allClips = await readClips(videos, stageOf(checkpoint, 0, READING_SHARE));
+  await checkpoint(READING_SHARE);
   const clips = placeChapters(clipsWithGps(allClips));
   const utcOriginMs = clips.map(utcOriginMsOf).find((originMs) => originMs !== null);
   await checkpoint(READING_SHARE);

@@ -4,7 +4,8 @@ import { codeAt, nullIfDamaged, viewOf } from '../mp4/fields';
 import { dataBytesAt, ITEM_HEADER_BYTES } from './items';
 import { parsePayload, type Payload } from './payload';
 
-const SEARCH_BYTES = 512 * 1024;
+const WINDOW_BYTES = 512 * 1024;
+const LARGEST_PAYLOAD_BYTES = 128 * 1024;
 /** Twice what the fastest camera writes between two payloads. */
 const LONGEST_SEARCH_BYTES = 64 * 1024 * 1024;
 /** A payload opens with a `DEVC` header and then the key `DVID`. */
@@ -12,14 +13,14 @@ const OPENING_BYTES = 12;
 const LETTER_D = 0x44;
 const LETTER_E = 0x45;
 
-function indexOfOpening(bytes: Uint8Array): number {
+function* openingsIn(bytes: Uint8Array): Generator<{ at: number; length: number }> {
   const view = viewOf(bytes);
   const lastAt = bytes.length - OPENING_BYTES;
   for (let at = 0; at >= 0 && at <= lastAt; at = bytes.indexOf(LETTER_D, at + 1)) {
     if (bytes[at + 1] !== LETTER_E) continue;
-    if (codeAt(view, at) === 'DEVC' && codeAt(view, at + 8) === 'DVID') return at;
+    if (codeAt(view, at) !== 'DEVC' || codeAt(view, at + 8) !== 'DVID') continue;
+    yield { at, length: ITEM_HEADER_BYTES + dataBytesAt(view, at) };
   }
-  return -1;
 }
 
 /**
@@ -31,22 +32,20 @@ export async function salvagePayloads(
   checkpoint: Checkpoint,
   visit: (payload: Payload) => void,
 ): Promise<void> {
-  let at = 0;
+  const read = (offset: number, length: number): Promise<Uint8Array> =>
+    file.read(offset, Math.min(length, file.size - offset));
   let lastPayloadEnd = 0;
-  while (at < file.size && at - lastPayloadEnd < LONGEST_SEARCH_BYTES) {
-    await checkpoint(at / file.size);
-    const bytes = await file.read(at, Math.min(SEARCH_BYTES, file.size - at));
-    const openingAt = indexOfOpening(bytes);
-    if (openingAt < 0) {
-      at += SEARCH_BYTES - OPENING_BYTES;
-      continue;
+  for (let windowAt = 0; windowAt < file.size; windowAt += WINDOW_BYTES) {
+    if (windowAt - lastPayloadEnd > LONGEST_SEARCH_BYTES) return;
+    await checkpoint(windowAt / file.size);
+    for (const { at, length } of openingsIn(await read(windowAt, WINDOW_BYTES + OPENING_BYTES))) {
+      const offset = windowAt + at;
+      if (offset < lastPayloadEnd || length > LARGEST_PAYLOAD_BYTES) continue;
+      await checkpoint(offset / file.size);
+      const content = viewOf(await read(offset, length));
+      const payload = nullIfDamaged(() => parsePayload(content));
+      if (payload) visit(payload);
+      lastPayloadEnd = offset + length;
     }
-    at += openingAt;
-    const length = ITEM_HEADER_BYTES + dataBytesAt(viewOf(bytes), openingAt);
-    const content = viewOf(await file.read(at, Math.min(length, SEARCH_BYTES, file.size - at)));
-    const payload = nullIfDamaged(() => parsePayload(content));
-    if (payload) visit(payload);
-    at += payload ? length : OPENING_BYTES;
-    lastPayloadEnd = at;
   }
 }

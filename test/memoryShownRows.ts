@@ -1,7 +1,7 @@
 import Database from 'libsql';
 import { EXPORTED_ROWS_SQL, PUBLIC_EVENTS_SQL, shownRowQueries } from '../server/store/shownSql';
-import type { PublicLogbook, Row, TableRow } from '../server/store/store';
-import { columnsOf, TABLE_NAMES, type TableName } from '../src/domain/rows';
+import type { PublicLogbook, RowsByTable, TableRow } from '../server/store/store';
+import { columnsOf, TABLE_NAMES } from '../src/domain/rows';
 
 const SHOWN_ROW_QUERIES = shownRowQueries((table) => {
   const columns = columnsOf(table).map((column) => `value ->> '$.row.${column}' as "${column}"`);
@@ -20,7 +20,7 @@ function select(rows: TableRow[], sqlAfterWith: string): any[] {
   }
 }
 
-export function exportedRowsOf(rows: TableRow[]): Record<TableName, Row[]> {
+export function exportedRowsOf(rows: TableRow[]): RowsByTable {
   const tables = TABLE_NAMES.map((table) => {
     const found = select(rows, `${EXPORTED_ROWS_SQL[table]} order by position`);
     return [table, found.map(({ position }) => rows[position]!.row)];

@@ -25,6 +25,7 @@ export interface Token {
 }
 
 export type Row = Rows[TableName];
+export type RowsByTable = Record<TableName, Row[]>;
 
 export interface TableRow {
   table: TableName;
@@ -63,7 +64,7 @@ export interface Store {
   /** The first `limit` rows changed after `seq`, oldest first, from one snapshot. */
   rowsAfter(userId: string, seq: number, limit: number): Promise<NumberedRow[]>;
 
-  exportedRows(userId: string): Promise<Record<TableName, Row[]>>;
+  exportedRows(userId: string): Promise<RowsByTable>;
   /** Null for a private slug as for an unknown one. */
   publicLogbook(slug: string): Promise<PublicLogbook | null>;
 

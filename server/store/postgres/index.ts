@@ -41,8 +41,9 @@ async function migrate(pool: Pool): Promise<void> {
 /** Connects, and brings the database's tables up to date. */
 export async function openPostgresStore(databaseUrl: string): Promise<PostgresStore> {
   const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 15_000 });
-  // Unheard, an idle connection's failure would end the process. The pool opens another.
+  // Unheard, a connection's failure would end the process. The pool opens another.
   pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
   await migrate(pool);
 
   return {

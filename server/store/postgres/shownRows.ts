@@ -1,8 +1,9 @@
 import type { Pool } from 'pg';
-import { TABLE_NAMES, type TableName } from '../../../src/domain/rows';
+import { TABLE_NAMES } from '../../../src/domain/rows';
 import { EXPORTED_ROWS_SQL, PUBLIC_EVENTS_SQL, shownRowQueries } from '../shownSql';
-import type { PublicLogbook, Row, Store } from '../store';
+import type { PublicLogbook, RowsByTable, Store } from '../store';
 import { rowAsJson } from './columns';
+import { queryAvoiding } from './queryAvoiding';
 
 const exportedTables = TABLE_NAMES.map(
   (table) => `(
@@ -29,12 +30,12 @@ const PUBLIC_LOGBOOK_SQL = `
 export function shownQueries(pool: Pool): Pick<Store, 'exportedRows' | 'publicLogbook'> {
   return {
     async exportedRows(userId) {
-      const { rows } = await pool.query<Record<TableName, Row[]>>(EXPORT_SQL, [userId]);
+      const rows = await queryAvoiding<RowsByTable>('nestloop', pool, EXPORT_SQL, [userId]);
       return rows[0]!;
     },
 
     async publicLogbook(slug) {
-      const { rows } = await pool.query<PublicLogbook>(PUBLIC_LOGBOOK_SQL, [slug]);
+      const rows = await queryAvoiding<PublicLogbook>('nestloop', pool, PUBLIC_LOGBOOK_SQL, [slug]);
       return rows[0] ?? null;
     },
   };

@@ -3,8 +3,12 @@ import { TABLE_NAMES, type TableName } from '../../../src/domain/rows';
 import { SignedOut } from '../../refusals';
 import type { Row, Store, TableRow } from '../store';
 import { quotedColumns, rowAsJson } from './columns';
+import { queryAvoiding } from './queryAvoiding';
 
 type SyncQueries = Pick<Store, 'findRows' | 'saveNewer' | 'rowsAfter'>;
+
+/** `pg` gives a bigint as text. */
+type ChangedRow = TableRow & { seq: string };
 
 function upsertNewerSql(table: TableName, jsonParameter: string): string {
   const columns = quotedColumns(table);
@@ -72,8 +76,12 @@ export function syncQueries(pool: Pool): SyncQueries {
     },
 
     async rowsAfter(userId, seq, limit) {
-      const parameters = [userId, seq, limit];
-      const { rows } = await pool.query<TableRow & { seq: string }>(ROWS_AFTER_SQL, parameters);
+      // Most pulls find nothing, and the counter says so without a look at ten tables.
+      const counterMoved = 'select from accounts where id = $1 and last_seq > $2';
+      if ((await pool.query(counterMoved, [userId, seq])).rowCount === 0) return [];
+
+      const values = [userId, seq, limit];
+      const rows = await queryAvoiding<ChangedRow>('sort', pool, ROWS_AFTER_SQL, values);
       return rows.map((found) => ({ ...found, seq: Number(found.seq) }));
     },
   };

@@ -10,6 +10,7 @@ import { healthRoutes } from './routes/health';
 import { pageRoutes } from './routes/pages';
 import { shareRoutes } from './routes/share';
 import { syncRoutes } from './routes/sync';
+import { hangUpWhileClosing } from './shutdown';
 import type { Store } from './store/store';
 
 export interface AppOptions {
@@ -61,6 +62,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
     // A cached stats page would outlive the driver turning it off.
     reply.header('cache-control', 'no-store');
   });
+  hangUpWhileClosing(app);
   identifyDrivers(app, options.store);
   limitRates(app, options.requestsPerMinute ?? REQUESTS_PER_MINUTE);
 

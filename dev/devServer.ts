@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import { buildApp } from '../server/app';
-import { openPostgresStore } from '../server/store/postgres';
+import { DatabaseUnreachable, openPostgresStore } from '../server/store/postgres';
 import { fakeGoogle } from '../test/fakeGoogle';
 
 interface DevServerOptions {
@@ -15,13 +15,19 @@ export interface DevServer {
   close(): Promise<void>;
 }
 
+function throwWithAdvice(error: Error): never {
+  if (!(error instanceof DatabaseUnreachable)) throw error;
+  const advice = 'start it and make the database as the README says, or set DATABASE_URL';
+  throw new Error(`${error.message}: ${advice}.`);
+}
+
 /** The real server, but with test logins, and open to the browser preview. */
 export async function startDevServer({
   databaseUrl,
   port,
   host = '127.0.0.1',
 }: DevServerOptions): Promise<DevServer> {
-  const store = await openPostgresStore(databaseUrl);
+  const store = await openPostgresStore(databaseUrl).catch(throwWithAdvice);
   const app = buildApp({
     store,
     verifyGoogleToken: fakeGoogle,

@@ -1,5 +1,4 @@
 import { closeOnSignals } from '../server/shutdown';
-import { DatabaseUnreachable } from '../server/store/postgres';
 import { DATABASE_URL } from '../test/postgres';
 import { startDevServer } from './devServer';
 
@@ -14,7 +13,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  const advice = ': start it and make the database as the README says, or set DATABASE_URL.';
-  console.error(error instanceof DatabaseUnreachable ? error.message + advice : error.message);
+  console.error(error.message);
   process.exit(1);
 });

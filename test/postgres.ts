@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
+import { openPostgresStore } from '../server/store/postgres';
 
 /** The development database. Tests only use it to make databases of their own. */
 export const DATABASE_URL =
@@ -33,4 +34,10 @@ export async function createThrowAwayDatabase(): Promise<ThrowAwayDatabase> {
       await query(DATABASE_URL, `drop database ${name}`);
     },
   };
+}
+
+export async function openThrowAwayStore() {
+  const database = await createThrowAwayDatabase();
+  const store = await openPostgresStore(database.url);
+  return { store, url: database.url, drop: () => store.close().then(database.drop) };
 }

@@ -61,6 +61,11 @@ export interface KeepAwake {
   hold(): Unsubscribe;
 }
 
+export interface Appearance {
+  /** Makes native dialogs, pickers and the keyboard follow the app's theme. */
+  follow(theme: 'system' | 'dark' | 'light'): void;
+}
+
 export interface System {
   appVersion: string;
   /** True on iPhone, where swiping the app away stops GPS. */
@@ -91,5 +96,6 @@ export interface Device {
   sharing: Sharing;
   speech: Speech;
   keepAwake: KeepAwake;
+  appearance: Appearance;
   system: System;
 }

@@ -1,0 +1,21 @@
+import type { Device } from '../device/Device';
+import { createAccount, type Account } from './account/account';
+import { createServer, type ServerSettings } from './account/server';
+import { createDatabases } from './database/databases';
+import { createPreferences, type Preferences } from './preferences';
+
+/** The services that hold state. The rest are plain functions that take a database. */
+export interface Services {
+  device: Device;
+  preferences: Preferences;
+  account: Account;
+  /** Settles once the stored preferences and the last driver's logbook are open. */
+  ready: Promise<void>;
+}
+
+export function createServices(device: Device, serverSettings: ServerSettings): Services {
+  const preferences = createPreferences(device);
+  const account = createAccount(device, createDatabases(device), createServer(serverSettings));
+  const ready = Promise.all([preferences.load(), account.load()]).then(() => undefined);
+  return { device, preferences, account, ready };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../theme';
+import { Column } from './Stacks';
+import { Text } from './Text';
+
+const VARIANTS = { medium: 'figure', large: 'figureLarge', hero: 'figureHero' } as const;
+
+interface StatProps {
+  value: string;
+  label: string;
+  /** A quieter line under the label. */
+  note?: string;
+  size?: keyof typeof VARIANTS;
+  color?: ColorName;
+}
+
+/** A big figure over a quiet label. Several in a wrapping Row share its width. */
+export function Stat({ value, label, note, size = 'medium', color }: StatProps): ReactElement {
+  return (
+    <Column accessible gap="none" style={styles.stat}>
+      <Text variant={VARIANTS[size]} color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="caption" color="inkSoft">
+        {label}
+      </Text>
+      {note ? (
+        <Text variant="caption" color="inkSoft">
+          {note}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export { DriverLayout as default } from '../../src/screens/layouts/DriverLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

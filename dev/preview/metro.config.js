@@ -1,0 +1,9 @@
+const { resolve } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// SQLite and Skia run as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+config.watchFolders = [resolve(__dirname, '../..')];
+
+module.exports = config;

@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 
 const tests = ['**/*.test.ts', '**/*.test.tsx'];
 const inSrc = (...folders) => folders.map((folder) => `./src/${folder}`);
-const ui = inSrc('screens', 'hooks', 'components', 'contexts', 'i18n', 'theme');
+const ui = inSrc('screens', 'hooks', 'components', 'contexts', 'theme');
 
 /** Each zone names a folder, and the folders that it must not import. */
 const zones = [
@@ -43,6 +43,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(png|ttf|wasm)$', '^./main$'] },
+      ],
     },
   },
   {

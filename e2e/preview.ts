@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+/** Opens the preview and signs in, as a new driver unless a login is given. Gives the login. */
+export async function signIn(page: Page, login = `driver-${randomUUID().slice(0, 8)}`) {
+  await page.addInitScript((settings) => Object.assign(localStorage, settings), {
+    'dev.serverUrl': process.env.SERVER_URL,
+    'dev.login': login,
+  });
+  await page.goto(process.env.PREVIEW_URL);
+  await tap(page, 'Sign in with Google');
+  await shown(page, 'Garage').waitFor();
+  return login;
+}
+
+/** Taps the topmost button of that name. */
+export function tap(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** That text, on the screen in front. Screens further back stay in the page. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}

@@ -12,8 +12,12 @@ function buildPreview() {
   });
 }
 
-/** Builds and serves the preview, beside a dev server on a database of its own. */
+/**
+ * Builds and serves the preview, beside a dev server on a database of its own. To use those of
+ * `npm run dev` instead, set PREVIEW_URL and SERVER_URL.
+ */
 export default async function startServers() {
+  if (process.env.PREVIEW_URL) return undefined;
   buildPreview();
   const database = await createThrowAwayDatabase();
   const server = await startDevServer({ databaseUrl: database.url, port: 0 });

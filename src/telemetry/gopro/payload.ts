@@ -16,7 +16,7 @@ const LOCK_AT = 30;
 const GPS5_BYTES = 20;
 const GPS9_BYTES = 32;
 
-/** Kept as the camera packed them, in a fifth of the memory that fixes take. */
+/** Kept as the camera packed them until their times are known, which saves memory. */
 interface PackedReadings {
   data: DataView;
   readingBytes: number;

@@ -6,7 +6,7 @@ import { parsePayload, type Payload } from './payload';
 
 const WINDOW_BYTES = 512 * 1024;
 const LARGEST_PAYLOAD_BYTES = 128 * 1024;
-/** Twice what the fastest camera writes between two payloads. */
+/** Payloads come a second apart, and no camera writes this much picture in a second. */
 const LONGEST_SEARCH_BYTES = 64 * 1024 * 1024;
 /** A payload opens with a `DEVC` header and then the key `DVID`. */
 const OPENING_BYTES = 12;

@@ -5,7 +5,7 @@ import type { Checkpoint } from '../../domain/longJob';
 import { viewOf } from './fields';
 import type { SamplePlace, SampleTable } from './sampleTable';
 
-/** Ten times the largest sample that any of these recorders is known to write. */
+/** Real samples are kilobytes long, so a larger size is a garbled one. */
 const LARGEST_SAMPLE_BYTES = 2 * 1024 * 1024;
 
 export interface Sample {

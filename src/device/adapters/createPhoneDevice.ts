@@ -1,4 +1,5 @@
 import type { Device } from '../Device';
+import { appearance } from './appearance';
 import { build } from './build';
 import { clock } from './clock';
 import { connectivity } from './connectivity';
@@ -37,6 +38,7 @@ export function createPhoneDevice(): Device {
     sharing,
     speech,
     keepAwake,
+    appearance,
     system,
   };
 }

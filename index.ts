@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { build } from './src/device/adapters/build';
+import { createPhoneDevice } from './src/device/adapters/createPhoneDevice';
+import { views } from './src/device/adapters/views';
+import { createServices } from './src/services/createServices';
+
+const services = createServices(createPhoneDevice(), { serverUrl: build.serverUrl });
+
+registerRootComponent(() => createElement(App, { services, views }));

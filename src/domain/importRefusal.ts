@@ -10,7 +10,6 @@ const KIND_OF_REASON = {
   needsExport: 'unsupported',
   damagedVideo: 'unsupported',
   notOneRecording: 'unsupported',
-  ambiguousColumns: 'unsupported',
   trimmedClip: 'noGps',
   videoWithoutTelemetry: 'noGps',
   cameraWithoutGps: 'noGps',

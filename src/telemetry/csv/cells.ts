@@ -28,9 +28,10 @@ export function numberReaderFor(latitudes: readonly string[]): NumberReader {
 }
 
 function readWithDecimalPoint(cell: string | undefined): number {
-  const value = Number(cell);
+  if (!cell) return NaN;
+  const value = +cell;
   if (value) return value;
-  if (cell === undefined || cell.trim() === '') return NaN;
+  if (cell.trim() === '') return NaN;
   if (value === 0) return 0;
   const signed = cell.replace('−', '-');
   return Number(GROUPED_THOUSANDS.test(signed) ? signed.replace(/[,' ]/g, '') : signed);

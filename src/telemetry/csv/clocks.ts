@@ -3,7 +3,9 @@ import { createUnwrapper, DAY_MS, HOUR_MS, unpackTimeMs } from '../logs/timeOfDa
 import type { Column } from './columns';
 import type { CsvTable } from './csvTable';
 
-const ISO_INSTANT = /^\s*\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)?\s*$/;
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)?$/;
+const UNTIDY_ISO_INSTANT = /^\s*\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-]\d\d:\d\d)?\s*$/;
+const HHMMSS = /^\s*([01]\d|2[0-3])[0-5]\d[0-5]\d([.,]\d+)?\s*$/;
 const HOURS_MINUTES_SECONDS = /(\d\d?):(\d\d):(\d\d(?:[.,]\d+)?)\s*([ap]m)?/i;
 const MINUTES_SECONDS = /^\s*(\d+):(\d\d[.,]\d+)\s*$/;
 /** Unix time has had ten digits of seconds since 2001. */
@@ -15,23 +17,26 @@ const MILLISECOND_STEPS_FROM = 5;
 export interface Clock {
   countsFrom: 'epoch' | 'midnight' | 'start';
   /** NaN for an unreadable cell. Call it on rows in their order. */
-  readMs(cell: string | undefined): number;
+  readMs(cell: string): number;
 }
 
 /** Works out from the first rows how a column writes the time. */
 export function clockOf(column: Column, table: CsvTable): Clock {
-  const cells = table.sample.map((row) => row[column.index] ?? '');
-  const mostMatch = (pattern: RegExp): boolean =>
-    cells.filter((cell) => pattern.test(cell)).length > cells.length / 2;
-
-  if (mostMatch(ISO_INSTANT)) return { countsFrom: 'epoch', readMs: readInstantMs };
-  if (mostMatch(HOURS_MINUTES_SECONDS)) return wrapping('midnight', DAY_MS, readTimeOfDayMs);
+  const cells = table.sample.map((row) => row[column.index] ?? '').filter((cell) => cell.trim());
+  if (mostMatch(cells, ISO_INSTANT)) return { countsFrom: 'epoch', readMs: Date.parse };
+  if (mostMatch(cells, UNTIDY_ISO_INSTANT)) return { countsFrom: 'epoch', readMs: readUntidyMs };
+  if (mostMatch(cells, HOURS_MINUTES_SECONDS)) return wrapping('midnight', DAY_MS, readTimeOfDayMs);
   // A spreadsheet shows a time with a fraction as `57:02.7`, and saves it without its hour.
-  if (mostMatch(MINUTES_SECONDS)) return wrapping('start', HOUR_MS, readMinutesMs);
-  return numericClock(column, table, cells.map(table.readNumber).filter(Number.isFinite));
+  if (mostMatch(cells, MINUTES_SECONDS)) return wrapping('start', HOUR_MS, readMinutesMs);
+  return numericClock(column, table, cells);
 }
 
-function numericClock(column: Column, { readNumber, writer }: CsvTable, values: number[]): Clock {
+function mostMatch(cells: readonly string[], pattern: RegExp): boolean {
+  return cells.filter((cell) => pattern.test(cell)).length > cells.length / 2;
+}
+
+function numericClock(column: Column, { readNumber, writer }: CsvTable, cells: string[]): Clock {
+  const values = cells.map(readNumber).filter(Number.isFinite);
   const typical = values.length > 0 ? median(values) : 0;
   const scaled = (countsFrom: Clock['countsFrom'], msPerUnit: number): Clock => ({
     countsFrom,
@@ -43,13 +48,17 @@ function numericClock(column: Column, { readNumber, writer }: CsvTable, values: 
     const thousands = Math.floor(Math.log10(typical / UNIX_SECONDS_FROM) / 3);
     return scaled('epoch', 1000 / 1000 ** thousands);
   }
-  if (writer.packsTime && column.name === 'time') {
+  const steps = risingSteps(values);
+  const isInSeconds = column.unit.startsWith('s');
+  const hasLargeSteps = steps.length > 0 && median(steps) >= MILLISECOND_STEPS_FROM;
+  if (column.unit === 'ms' || (hasLargeSteps && !isInSeconds)) return scaled('start', 1);
+
+  // GPS time counts the seconds of the week, which can look like HHMMSS.
+  const looksPacked = mostMatch(cells, HHMMSS) && !isInSeconds && column.name !== 'gpstime';
+  if (looksPacked || (writer.packsTime && column.name === 'time')) {
     return wrapping('midnight', DAY_MS, (cell) => unpackTimeMs(readNumber(cell)));
   }
-  const steps = risingSteps(values);
-  const hasLargeSteps = steps.length > 0 && median(steps) >= MILLISECOND_STEPS_FROM;
-  const isMilliseconds = column.unit === 'ms' || (!column.unit.startsWith('s') && hasLargeSteps);
-  return scaled('start', isMilliseconds ? 1 : 1000);
+  return scaled('start', 1000);
 }
 
 export function risingSteps(values: readonly number[]): number[] {
@@ -64,17 +73,17 @@ function wrapping(countsFrom: Clock['countsFrom'], periodMs: number, read: Clock
   return { countsFrom, readMs: (cell) => unwrap(read(cell)) };
 }
 
-function readInstantMs(cell = ''): number {
-  return Date.parse(cell.trim());
+function readUntidyMs(cell: string): number {
+  return Date.parse(cell.trim().replace(' ', 'T'));
 }
 
-function readTimeOfDayMs(cell = ''): number {
+function readTimeOfDayMs(cell: string): number {
   const [, hours, minutes, seconds, half] = HOURS_MINUTES_SECONDS.exec(cell) ?? [];
   const hoursOf24 = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return hoursOf24 * HOUR_MS + toMs(minutes, seconds);
 }
 
-function readMinutesMs(cell = ''): number {
+function readMinutesMs(cell: string): number {
   const [, minutes, seconds] = MINUTES_SECONDS.exec(cell) ?? [];
   return toMs(minutes, seconds);
 }

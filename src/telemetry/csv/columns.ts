@@ -16,6 +16,10 @@ export function plainName(label: string): string {
   return label.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
+function tidy(label = ''): string {
+  return label.slice(0, LONGEST_LABEL).normalize('NFKC').trim().toLowerCase();
+}
+
 /** From a header row and, where the file has them, the rows of units and sources under it. */
 export function describeColumns(
   labels: readonly string[],
@@ -23,7 +27,7 @@ export function describeColumns(
   sources: readonly string[] = [],
 ): Column[] {
   return labels.map((cell, index) => {
-    const [label = '', source] = cell.slice(0, LONGEST_LABEL).trim().toLowerCase().split(' *');
+    const [label = '', source] = tidy(cell).split(' *');
     const [, name = label, unit] =
       UNIT_AFTER_BAR.exec(label) ??
       UNIT_IN_BRACKETS.exec(label) ??
@@ -32,8 +36,8 @@ export function describeColumns(
     return {
       index,
       name: plainName(name),
-      unit: (unit ?? units[index] ?? '').trim().toLowerCase(),
-      source: (source ?? sources[index] ?? '').trim().toLowerCase(),
+      unit: tidy(unit ?? units[index]),
+      source: tidy(source ?? sources[index]),
     };
   });
 }

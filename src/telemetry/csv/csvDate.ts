@@ -55,7 +55,10 @@ function zeroByEpochColumn(table: CsvTable, elapsedColumn: Column): number {
     const clock = clockOf(column, table);
     if (clock.countsFrom !== 'epoch') continue;
     const zerosMs = table.sample
-      .map((row) => clock.readMs(row[column.index]) - elapsed.readMs(row[elapsedColumn.index]))
+      .map(
+        (row) =>
+          clock.readMs(row[column.index] ?? '') - elapsed.readMs(row[elapsedColumn.index] ?? ''),
+      )
       .filter(Number.isFinite);
     if (zerosMs.length > 0) return median(zerosMs);
   }

@@ -33,7 +33,8 @@ export function createCsvRows(
   const lastAt = Math.max(timeAt, latAt, lonAt, speedAt, rpmAt, gLatAt, gLonAt, lapAt, isNewFixAt);
   const leftSign = writer.isRightPositive ? -1 : 1;
   const { lapStartsMs, sessionMs } = createLapFollower(table);
-  let speedMps = NaN;
+  // An empty cell means that its sensor has no news, so these keep their last value.
+  let [speedMps, rpm] = [NaN, NaN];
   let [lastLat, lastLon, lastMovedMs] = [NaN, NaN, NaN];
 
   function read(row: string): void {
@@ -41,13 +42,14 @@ export function createCsvRows(
     const cells = splitCells(row, separator, lastAt + 1);
     const lat = readNumber(cells[latAt]);
     const lon = readNumber(cells[lonAt]);
-    // Blank rows and repeated headers hold no figures.
-    if (!lat && !/\d/.test(row)) return;
+    if (!lat && isFiller(row)) return;
 
-    const clockMs = readMs(cells[timeAt]);
+    const clockMs = readMs(cells[timeAt] ?? '');
     const timeMs = lapAt < 0 ? clockMs : sessionMs(clockMs, cells[lapAt]);
     const speed = speedAt < 0 ? NaN : readNumber(cells[speedAt]);
     if (speed >= 0) speedMps = speed * mpsPerUnit;
+    const revs = rpmAt < 0 ? NaN : readNumber(cells[rpmAt]);
+    if (revs >= 0) rpm = revs;
     // Loggers also write a row when only another sensor has news.
     if (!lat && cells[latAt]?.trim() === '') return;
     if (isNewFixAt >= 0 && readNumber(cells[isNewFixAt]) === 0) return;
@@ -61,15 +63,20 @@ export function createCsvRows(
       lat,
       lon,
       speedMps,
-      rpm: rpmAt < 0 ? undefined : readNumber(cells[rpmAt]),
+      rpm,
       gLat: gLatAt < 0 ? undefined : readNumber(cells[gLatAt]) * leftSign,
       gLon: gLonAt < 0 ? undefined : readNumber(cells[gLonAt]),
     });
   }
 
   const isWhole = (row: string): boolean =>
-    isComment(row) || splitCells(row, separator).length >= table.columnCount;
+    isComment(row) || isFiller(row) || splitCells(row, separator).length >= table.columnCount;
   return { headerLines: table.headerLines, read, isWhole, lapStartsMs };
+}
+
+/** A blank row, or a repeated header. */
+function isFiller(row: string): boolean {
+  return !/\d/.test(row);
 }
 
 /** Whether a repeated position is an old fix written again, as against a car that stands still. */

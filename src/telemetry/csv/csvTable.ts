@@ -5,11 +5,10 @@ import { numberReaderFor, splitCells, type NumberReader } from './cells';
 import { columnsNamed, describeColumns, plainName, type Column } from './columns';
 import { COMMON_NAMES, CSV_WRITERS, type ChannelNames, type CsvWriter } from './writers';
 
-const MOST_LINES_ABOVE_HEADER = 1000;
+const MOST_LINES_SEARCHED = 1000;
 const MOST_COLUMNS = 2000;
 const SAMPLE_ROWS = 200;
-/** One of units, and in RaceChrono's files one of sources. */
-const MOST_LABEL_ROWS = 2;
+const FIGURE = /^\s*[+−-]?\d[\d.,]+\s*$/;
 
 type Channel = keyof ChannelNames;
 
@@ -25,7 +24,7 @@ export interface CsvTable {
   columnCount: number;
   /** The columns that could hold a channel, the likeliest first. */
   columnsFor(channel: Channel): Column[];
-  /** The first rows that have a position. */
+  /** The first rows that have a position, or just the first rows if GPS was slow to lock. */
   sample: string[][];
 }
 
@@ -38,27 +37,14 @@ export function parseCsvTable(head: string): CsvTable {
   const separator = chooseSeparator(lines[headerAt]!);
   const labels = labelsOf(lines[headerAt]!);
   const latAt = columnsNamed(describeColumns(labels), names.lat)[0]!.index;
-
-  const labelRows: string[][] = [];
-  const sample: string[][] = [];
-  let headerLines = headerAt + 1;
-  for (let at = headerLines; at < lines.length && sample.length < SAMPLE_ROWS; at += 1) {
-    const cells = splitCells(lines[at]!, separator);
-    const isLabelRow = /[a-z]/i.test(lines[at]!) && !/\d/.test(cells[0]!) && !isComment(lines[at]!);
-    if (/\d[.,]\d/.test(cells[latAt] ?? '')) sample.push(cells);
-    else if (isLabelRow && sample.length === 0 && labelRows.length < MOST_LABEL_ROWS) {
-      labelRows.push(cells);
-      headerLines = at + 1;
-    }
-  }
-
+  const { labelRows, labelLines, sample } = firstRows(lines.slice(headerAt + 1), separator, latAt);
   const columns = describeColumns(labels, labelRows[0], labelRows[1]);
   return {
     writer: writer ?? {},
     separator,
-    readNumber: numberReaderFor(sample.map((cells) => cells[latAt]!)),
+    readNumber: numberReaderFor(sample.map((cells) => cells[latAt] ?? '')),
     preamble: lines.slice(0, headerAt),
-    headerLines,
+    headerLines: headerAt + 1 + labelLines,
     columnCount: labels.findLastIndex((label) => label.trim() !== '') + 1,
     columnsFor: (channel) => columnsNamed(columns, names[channel]),
     sample,
@@ -76,8 +62,33 @@ export function preambleValues({ preamble, separator }: CsvTable, ...keys: strin
   return values.map((value) => value.trim()).filter(Boolean);
 }
 
+/** Sorts the lines under the header row into rows of further labels and a sample of the data. */
+function firstRows(
+  lines: readonly string[],
+  separator: Separator,
+  latAt: number,
+): { labelRows: string[][]; labelLines: number; sample: string[][] } {
+  const labelRows: string[][] = [];
+  const located: string[][] = [];
+  const unlocated: string[][] = [];
+  let labelLines = 0;
+  for (const [at, line] of lines.slice(0, MOST_LINES_SEARCHED).entries()) {
+    if (located.length === SAMPLE_ROWS) break;
+    if (isComment(line) || !/\w/.test(line)) continue;
+    const cells = splitCells(line, separator);
+    if (/[1-9]/.test(cells[latAt] ?? '') && FIGURE.test(cells[latAt]!)) located.push(cells);
+    else if (/\d/.test(cells[0]!) || cells.some((cell) => FIGURE.test(cell))) unlocated.push(cells);
+    else if (located.length + unlocated.length === 0) {
+      labelRows.push(cells);
+      labelLines = at + 1;
+    }
+  }
+  const sample = located.length > 1 ? located : unlocated.slice(0, SAMPLE_ROWS);
+  return { labelRows, labelLines, sample };
+}
+
 function findHeader(lines: readonly string[]): number {
-  const top = lines.slice(0, MOST_LINES_ABOVE_HEADER);
+  const top = lines.slice(0, MOST_LINES_SEARCHED);
   const headerAt = top.findIndex((line) => /lat/i.test(line) && namesAll(line, ['lat', 'lon']));
   if (headerAt >= 0) return headerAt;
   const isLogHeader = (line: string): boolean =>

@@ -26,7 +26,7 @@ export function chooseTime(table: CsvTable): CsvTime {
 
 function ticksInSample(column: Column, table: CsvTable): number {
   const { readMs } = clockOf(column, table);
-  return risingSteps(table.sample.map((row) => readMs(row[column.index]))).length;
+  return risingSteps(table.sample.map((row) => readMs(row[column.index] ?? ''))).length;
 }
 
 function rowCounter(table: CsvTable, rateHz: number): CsvTime {

@@ -40,8 +40,7 @@ export async function readCsv(
   );
   const { isCutOff } = await readRows(file, checkpoint, rows);
   const built = buildOrRefuse(builder);
-  await checkpoint(1);
-  if (statedUnit === null) correctSpeedUnit(built.trace);
+  if (statedUnit === null) await correctSpeedUnit(built.trace, checkpoint);
 
   return loggerRecording(built, {
     format: 'csv',

@@ -77,8 +77,6 @@ export const CSV_WRITERS: Record<string, CsvWriter> = {
   motec: { mark: /motec csv file/i, names: { time: ['time'] }, isDayFirst: true },
   harrys: {
     mark: /harry.s gps laptimer/i,
-    names: { gLat: ['lateralg'], gLon: ['linealg'] },
-    isRightPositive: true,
     isUtc: true,
     startsOnLine: true,
   },

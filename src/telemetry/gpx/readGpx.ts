@@ -25,7 +25,8 @@ export async function readGpx(file: ByteSource, checkpoint: Checkpoint): Promise
 
   let ending = '';
   await readChunks(file, checkpoint, (text) => {
-    parser.write(text);
+    // No value read here holds an entity, and a stray ampersand would swallow the rest of the file.
+    parser.write(text.replaceAll('&', ''));
     ending = (ending + text).slice(-ENDING_LENGTH);
   });
 

@@ -1,5 +1,6 @@
 import { median } from 'simple-statistics';
 import { distanceM } from '../../domain/geo';
+import type { Checkpoint } from '../../domain/longJob';
 import type { Trace } from '../../domain/traces/trace';
 import { SPEED_UNITS } from '../../domain/units';
 
@@ -21,6 +22,7 @@ const SPELLINGS = [
 const STRETCHES_COMPARED = 500;
 const STRETCH_MS = 400;
 const MOVING_MPS = 1.5;
+const FIXES_PER_STEP = 50_000;
 
 /** Metres a second in the unit that a lower-case label names, or null when it names none. */
 export function statedMpsPerUnit(label: string): number | null {
@@ -46,14 +48,17 @@ export function pathPerSpeed({ tMs, lat, lon, speedMps }: Trace): number {
 }
 
 /** Rescales unlabelled speeds that were read as km/h to the unit that the positions bear out. */
-export function correctSpeedUnit(trace: Trace): void {
+export async function correctSpeedUnit(trace: Trace, checkpoint: Checkpoint): Promise<void> {
   const measured = pathPerSpeed(trace) * MPS_PER.kmh;
   const error = (unit: number): number => Math.abs(Math.log(unit / measured));
   const unit = Object.values(MPS_PER).reduce((best, next) =>
     error(next) < error(best) ? next : best,
   );
   if (unit === MPS_PER.kmh) return;
-  const { speedMps } = trace;
   const scale = unit / MPS_PER.kmh;
-  for (let at = speedMps.length - 1; at >= 0; at -= 1) speedMps[at]! *= scale;
+  for (let from = 0; from < trace.speedMps.length; from += FIXES_PER_STEP) {
+    await checkpoint(1);
+    const speeds = trace.speedMps.subarray(from, from + FIXES_PER_STEP);
+    speeds.set(speeds.map((speed) => speed * scale));
+  }
 }

@@ -46,8 +46,7 @@ function rowReader(
 ): RowReader {
   const { mpsPerUnit, writer } = header;
   const { time, lat, lon, speed, rpm, gLat, gLon } = header.columns;
-  const leftSign = writer.leftSign ?? 0;
-  const hasG = leftSign !== 0 && gLat >= 0 && gLon >= 0;
+  const hasG = writer.hasCarG && gLat >= 0 && gLon >= 0;
   const cellsNeeded = Math.max(time, lat, lon, speed, rpm, gLat, gLon) + 1;
   const unwrap = createUnwrapper(DAY_MS);
 
@@ -62,7 +61,7 @@ function rowReader(
       lon: Number(cells[lon]) / east,
       speedMps: speed < 0 ? NaN : Number(cells[speed]) * mpsPerUnit,
       rpm: rpm < 0 ? undefined : Number(cells[rpm]),
-      gLat: hasG ? Number(cells[gLat]) * leftSign : undefined,
+      gLat: hasG ? Number(cells[gLat]) : undefined,
       gLon: hasG ? Number(cells[gLon]) : undefined,
     });
   }

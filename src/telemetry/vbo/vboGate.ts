@@ -1,13 +1,12 @@
 import { distanceM, planeAround, type GeoPoint } from '../../domain/geo';
-import { beamAcrossPath, beamAlong, lineAlong, type Beam } from '../../domain/laps/beam';
+import { beamAlong, lineAlong, type Beam } from '../../domain/laps/beam';
 import type { TimingLine } from '../../domain/timingLine';
-import { nearestFixMs } from '../../domain/traces/measures';
+import { nearestFixMs, positionAt } from '../../domain/traces/measures';
 import { STOPPED_MPS } from '../../domain/traces/survey';
-import { thinTrace } from '../../domain/traces/thin';
 import type { Trace } from '../../domain/traces/trace';
 import { splitOnSpaces } from './vboHeader';
 
-const SEARCH_STEP_MS = 500;
+const HEADING_REACH_MS = 300;
 const NEAR_M = 60;
 /** The cosine of 30°. A car that meets a pair of points more squarely drives between them. */
 const SQUARELY = 0.87;
@@ -25,8 +24,8 @@ export const VBOX_MINUTES: PerDegree = { north: 60, east: -60 };
 export function readGate(rows: readonly string[], per: PerDegree, trace: Trace): TimingLine | null {
   const row =
     rows.find((each) => each.startsWith('start')) ?? rows.find((each) => each.startsWith('finish'));
-  if (!row) return null;
-  const [, a = NaN, b = NaN, c = NaN, d = NaN] = splitOnSpaces(row).map(parseFloat);
+  const [, a = NaN, b = NaN, c = NaN, d = NaN] = splitOnSpaces(row ?? '').map(parseFloat);
+  if (![a, b, c, d].every(Number.isFinite)) return null;
   const point = (lat: number, lon: number): GeoPoint => ({
     lat: lat / per.north,
     lon: lon / per.east,
@@ -57,9 +56,10 @@ export function gatePoints(beam: Beam, trace: Trace): [GeoPoint, GeoPoint] {
 
 /** 1 when the car passes the way the beam points, -1 against it, 0 along the line or not at all. */
 function squareness({ centre, through }: Beam, trace: Trace): number {
-  const path = thinTrace(trace, SEARCH_STEP_MS);
-  const nearestMs = nearestFixMs(path, centre, STOPPED_MPS);
-  const pass = nearestMs === null ? null : beamAcrossPath(path, nearestMs);
-  if (!pass || distanceM(pass.centre, centre) > NEAR_M) return 0;
-  return pass.through.east * through.east + pass.through.north * through.north;
+  const nearestMs = nearestFixMs(trace, centre, STOPPED_MPS);
+  if (nearestMs === null || distanceM(positionAt(trace, nearestMs), centre) > NEAR_M) return 0;
+  const plane = planeAround(positionAt(trace, nearestMs - HEADING_REACH_MS));
+  const ahead = positionAt(trace, nearestMs + HEADING_REACH_MS);
+  const heading = Math.atan2(plane.y(ahead.lat), plane.x(ahead.lon));
+  return Math.cos(heading - Math.atan2(through.north, through.east));
 }

@@ -5,18 +5,18 @@ import { MPS_PER, statedMpsPerUnit } from '../logs/speedUnits';
 export interface VboWriter {
   /** What the time in the opening line is. */
   stamp: 'localStart' | 'utcStart' | 'localExport';
-  /** The sign of lateral G in a left turn. Null when the G columns can't be trusted. */
-  leftSign: 1 | -1 | null;
+  /** False when its G columns depend on how the device was mounted, or vary in unit. */
+  hasCarG: boolean;
 }
 
-const RACELOGIC: VboWriter = { stamp: 'localStart', leftSign: 1 };
+const RACELOGIC: VboWriter = { stamp: 'localStart', hasCarG: true };
 
 /** Each is known by what it writes under `[comments]`. */
 const OTHER_WRITERS: readonly (VboWriter & { mark: RegExp })[] = [
-  { mark: /racechrono|dragy|stintbook/, stamp: 'utcStart', leftSign: 1 },
-  { mark: /racebox/, stamp: 'utcStart', leftSign: null },
-  { mark: /by laptimer/, stamp: 'localExport', leftSign: -1 },
-  { mark: /porsche/, stamp: 'localExport', leftSign: null },
+  { mark: /racechrono|dragy|stintbook/, stamp: 'utcStart', hasCarG: true },
+  { mark: /racebox/, stamp: 'utcStart', hasCarG: false },
+  { mark: /by laptimer/, stamp: 'localExport', hasCarG: false },
+  { mark: /porsche/, stamp: 'localExport', hasCarG: false },
 ];
 
 /** The names that each channel goes by, the better one first. */

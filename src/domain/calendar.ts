@@ -4,3 +4,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 export function calendarDateOf(instant: number | Date): string {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
+
+/** Noon on a `YYYY-MM-DD` date in the phone's time zone, in epoch ms. */
+export function middayOf(date: string): number {
+  return new Date(`${date}T12:00:00`).getTime();
+}

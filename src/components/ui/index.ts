@@ -1,6 +1,7 @@
 export * from './Banner';
 export * from './Button';
 export * from './Card';
+export * from './CardList';
 export * from './Chip';
 export * from './Choices';
 export * from './DateField';
@@ -11,6 +12,7 @@ export * from './IconButton';
 export * from './JobProgress';
 export * from './ListRow';
 export * from './Loaded';
+export * from './Logo';
 export * from './NotFound';
 export * from './ProgressBar';
 export * from './Screen';

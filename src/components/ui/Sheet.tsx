@@ -24,6 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   return (
     <Modal
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

@@ -1,3 +1,36 @@
 import type { compare as english } from '../en/compare';
 
-export const compare: typeof english = {};
+export const compare: typeof english = {
+  title: 'ラップ比較',
+  chooseTitle: 'ラップを選択',
+  chooseHint: (place) => `${place} のセッションから2〜4周を選んでください。`,
+  chosenCount: (count) => `${count}周選択中`,
+  chooseMore: (count) => `あと${count}周選択`,
+  compareCount: (count) => `${count}周を比較`,
+  changeLaps: 'ラップを変更',
+  againstPersonalBest: '自己ベストと比較',
+  againstFastestTraced: '軌跡のある最速ラップと比較',
+  nothingTitle: '比較できるラップがまだありません',
+  nothingMessage:
+    'このレイアウトでセッションを記録するかインポートしてください。手入力のタイムには軌跡がなく、軌跡は記録した端末にのみ残ります。',
+
+  view: '表示',
+  views: { overlay: '重ねる', sideBySide: '並べる' },
+  reference: '基準',
+  lapToExplain: '基準と比べるラップ',
+  pair: (lap, reference) => `${lap} 対 ${reference}`,
+  swap: '入れ替え',
+  otherLine: (letter) => `ラップ ${letter} はコントロールラインが異なります`,
+  otherLineMessage: 'タイム差は参考になりません。セッションを開いてラインを設定し直してください。',
+  sectors: 'セクター',
+
+  whereTheTimeWent: 'タイムを失った場所',
+  noCornerStandsOut: 'GPSの誤差を超えてタイムを失ったコーナーはありません。',
+  coarseRate: 'ブレーキングポイントの比較には、両方のラップで5 Hz以上のGPSが必要です。',
+  corner: (number) => `ターン${number}`,
+  seconds: (figure) => `${figure}秒`,
+  braked: (distance, isEarlier) => `ブレーキ開始が${distance}${isEarlier ? '手前' : '奥'}`,
+  atApex: (speed, isSlower) => `エイペックスで${speed}${isSlower ? '遅い' : '速い'}`,
+  atExit: (speed, isSlower) => `立ち上がりで${speed}${isSlower ? '遅い' : '速い'}`,
+  sentence: (clauses) => `${clauses.join('、')}。`,
+};

@@ -1,3 +1,76 @@
 import type { session as english } from '../en/session';
 
-export const session: typeof english = {};
+export const session: typeof english = {
+  title: (time) => `${time} のセッション`,
+  editTitle: '路面とメモ',
+  conditionsUnset: '未設定',
+
+  bestAverage: (count) => `ベスト${count}周の平均`,
+  needsLaps: (count) => `${count}周以上必要`,
+  averageFewer: '平均する周回数を減らす',
+  averageMore: '平均する周回数を増やす',
+  consistency: 'ばらつき',
+  validLapCount: (count) => `有効${count.toLocaleString('ja')}周`,
+  optimalLap: '理論ベスト',
+  sector: (number) => `S${number}`,
+  bestSector: 'ベスト',
+
+  columns: { lap: 'ラップ', time: 'タイム', gap: '差', valid: '有効' },
+  best: 'ベスト',
+  lapIsValid: (lapName) => `${lapName}を有効にする`,
+  markedInvalid: '手動で無効',
+  countedDespite: (reason) => `${reason}（手動で有効）`,
+  previousLap: '前のラップ',
+  nextLap: '次のラップ',
+  compareLaps: 'ラップを比較',
+  compareThisLap: 'このラップを比較',
+
+  channels: {
+    speed: '速度',
+    rpm: '回転数',
+    gLat: '横G',
+    gLon: '前後G',
+    delta: 'タイム差',
+    elapsed: '経過',
+  },
+  graph: (channel) => `${channel}のグラフ`,
+  corners: 'ターン',
+  dragHint: 'グラフを左右になぞって確認',
+
+  video: {
+    label: '車載動画',
+    play: '再生',
+    pause: '一時停止',
+    noneHere: 'この区間の動画はありません',
+    unplayable: 'この端末では動画を再生できません',
+    missingTitle: '動画が見つかりません',
+    missingMessage: (names) =>
+      `${names} は移動または削除されました。ラップとグラフはそのまま残っています。`,
+    relink: '動画を再リンク',
+    relinking: '動画を確認中',
+    relinkFailed: '動画を再リンクできませんでした',
+    otherRecording: 'このセッションの動画ではありません。インポートしたファイルを選んでください。',
+    remove: '動画を外す',
+    removeTitle: '動画を外しますか？',
+    removeMessage: 'ラップとグラフ、お手元の元ファイルはそのまま残ります。',
+  },
+
+  stillRecording: '記録中です',
+  backToRecording: '記録画面に戻る',
+  tracesElsewhere: '走行軌跡は記録した端末にのみあります',
+  tracesElsewhereMessage:
+    'ライン、グラフ、動画は、このセッションを計測した端末に保存されています。',
+  superseded: 'このラップは集計されません',
+  supersededMessage: '同じ走行の別の計測が、ベストタイムと統計に使われています。',
+  countThisTiming: 'この計測を集計に使う',
+  noLine: 'コントロールラインを設定するとタイムが出ます',
+  noLineMessage: '走行軌跡は保存されています。このレイアウトにはまだラインがありません。',
+  noLaps: 'ラップが見つかりません',
+  noLapsMessage: '走行軌跡は保存されていますが、コントロールラインから1周した区間がありません。',
+  setLine: 'コントロールラインを設定',
+  moveLine: 'コントロールラインを移動',
+  editLapTimes: 'ラップタイムを編集',
+  delete: 'セッションを削除',
+  deleteTitle: 'このセッションを削除しますか？',
+  deleteMessage: 'ラップ、走行軌跡、メモが削除されます。元に戻すことはできません。',
+};

@@ -3,12 +3,14 @@ import { createAccount, type Account } from './account/account';
 import { createServer, type ServerSettings } from './account/server';
 import { createDatabases } from './database/databases';
 import { createPreferences, type Preferences } from './preferences';
+import { createSync, type Sync } from './sync/sync';
 
 /** The services that hold state. The rest are plain functions that take a database. */
 export interface Services {
   device: Device;
   preferences: Preferences;
   account: Account;
+  sync: Sync;
   /** Settles once the stored preferences and the last driver's logbook are open. */
   ready: Promise<void>;
 }
@@ -16,6 +18,7 @@ export interface Services {
 export function createServices(device: Device, serverSettings: ServerSettings): Services {
   const preferences = createPreferences(device);
   const account = createAccount(device, createDatabases(device), createServer(serverSettings));
+  const sync = createSync(device, account);
   const ready = Promise.all([preferences.load(), account.load()]).then(() => undefined);
-  return { device, preferences, account, ready };
+  return { device, preferences, account, sync, ready };
 }

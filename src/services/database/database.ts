@@ -72,6 +72,7 @@ export async function openDatabase(device: DatabaseDevice, userId: string): Prom
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => connection.close(),
+    // Taking the connection first waits for an open transaction.
+    close: () => query.connection().execute(() => connection.close()),
   };
 }

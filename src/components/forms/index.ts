@@ -1,2 +1,3 @@
 export * from './EditorScreen';
+export * from './EditorSheet';
 export * from './FormFields';

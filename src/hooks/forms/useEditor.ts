@@ -5,7 +5,7 @@ import { useRef } from 'react';
 import type { z } from 'zod';
 import type { Transaction } from '../../services/database/database';
 import { useLogbookWrite } from '../useLogbookWrite';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
 
 interface EditorOptions<Typed extends FieldValues, Values, Result> {
   schema: z.ZodType<Values, Typed>;
@@ -15,12 +15,10 @@ interface EditorOptions<Typed extends FieldValues, Values, Result> {
   afterSave?(result: Result): void;
 }
 
-export interface Editor<Typed extends FieldValues, Values> {
+export interface Editor<Typed extends FieldValues, Values> extends DiscardGuard {
   form: UseFormReturn<Typed, unknown, Values>;
   isSaving: boolean;
   submit(): Promise<void>;
-  /** Call before leaving without saving on purpose, such as after a delete. */
-  allowLeaving(): void;
 }
 
 /** A form that checks its fields, saves in one transaction and asks before discarding edits. */
@@ -36,7 +34,7 @@ export function useEditor<Typed extends FieldValues, Values, Result>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const guard = useDiscardGuard(form.formState.isDirty);
   const hasBegunSaving = useRef(false);
 
   async function saveAndLeave(values: Values): Promise<void> {
@@ -46,7 +44,7 @@ export function useEditor<Typed extends FieldValues, Values, Result>({
     const saved = await write((tx) => save(tx, values));
     hasBegunSaving.current = saved !== null;
     if (!saved) return;
-    allowLeaving();
+    guard.allowLeaving();
     if (afterSave) afterSave(saved.result);
     else router.back();
   }
@@ -55,6 +53,6 @@ export function useEditor<Typed extends FieldValues, Values, Result>({
     form,
     isSaving: form.formState.isSubmitting,
     submit: () => form.handleSubmit(saveAndLeave)(),
-    allowLeaving,
+    ...guard,
   };
 }

@@ -1,0 +1,69 @@
+import { carName } from '../../domain/names';
+import type { EventDetail, EventSummary, SessionSummary } from '../../domain/summaries';
+import type { Reader } from '../database/schema';
+
+async function summarise(
+  { query }: Reader,
+  { count, id }: { count: number; id?: string },
+): Promise<EventSummary[]> {
+  const rows = await query
+    .selectFrom('shownEvents as events')
+    .innerJoin('layouts', 'layouts.id', 'events.layoutId')
+    .innerJoin('tracks', 'tracks.id', 'layouts.trackId')
+    .leftJoin('cars', 'cars.id', 'events.carId')
+    .leftJoin('eventTotals as totals', 'totals.eventId', 'events.id')
+    .selectAll('events')
+    .select(['trackId', 'tracks.name as trackName', 'layouts.name as layoutName'])
+    .select(['make', 'model', 'nickname', 'lapCount', 'drivenMs', 'bestLapMs'])
+    .select(({ selectFrom }) =>
+      selectFrom('eventTotals as rivals')
+        .select('rivals.eventId')
+        .whereRef('rivals.layoutId', '=', 'events.layoutId')
+        .orderBy('rivals.bestLapMs')
+        .orderBy('rivals.date')
+        .limit(1)
+        .as('fastestEventId'),
+    )
+    .$if(id !== undefined, (select) => select.where('events.id', '=', id!))
+    .orderBy('events.date', 'desc')
+    .limit(count)
+    .execute();
+
+  return rows.map(({ make, model, nickname, fastestEventId, ...event }) => ({
+    ...event,
+    carName: make === null || model === null ? null : carName({ make, model, nickname }),
+    lapCount: event.lapCount ?? 0,
+    drivenMs: event.drivenMs ?? 0,
+    isPersonalBest: fastestEventId === event.id,
+  }));
+}
+
+export function listNewestEvents(reader: Reader, count: number): Promise<EventSummary[]> {
+  return summarise(reader, { count });
+}
+
+/** An event's sessions in the order driven, each with its valid laps' count and best. */
+function listSessions({ query }: Reader, eventId: string): Promise<SessionSummary[]> {
+  return query
+    .selectFrom('shownSessions as sessions')
+    .leftJoin('laps', (join) =>
+      join
+        .onRef('laps.sessionId', '=', 'sessions.id')
+        .on('laps.valid', '=', true)
+        .on('laps.deletedAt', 'is', null),
+    )
+    .selectAll('sessions')
+    .select(({ fn }) => [
+      fn.count<number>('laps.id').as('lapCount'),
+      fn.min('laps.timeMs').as('bestLapMs'),
+    ])
+    .where('eventId', '=', eventId)
+    .groupBy('sessions.id')
+    .orderBy('startedAt')
+    .execute();
+}
+
+export async function loadEvent(reader: Reader, id: string): Promise<EventDetail | null> {
+  const [event] = await summarise(reader, { count: 1, id });
+  return event ? { ...event, sessions: await listSessions(reader, id) } : null;
+}

@@ -1,0 +1,130 @@
+import type { Consumable } from '../rows';
+import { drivenBefore, HOUR_MS, momentAt, type Bounds, type Driving, type Moment } from './driving';
+import { withoutFloatError } from './rounding';
+
+const LEAST_DATA_MS = 0.5 * HOUR_MS;
+const WARNING_HOURS = 1;
+
+export type WearStatus = 'replaceNow' | 'low' | 'good' | 'notEnoughData';
+
+export interface Wear {
+  status: WearStatus;
+  hoursUsed: number;
+  /** In the part's own unit. */
+  ratePerHour: number | null;
+  hoursLeft: number | null;
+  eventsLeft: number | null;
+  /** From 1 when new to 0 at the minimum. */
+  shareLeft: number;
+  hoursSinceMeasured: number;
+  /** Hours that may have come before the part. They age it, but don't thin out its rate. */
+  hoursInDoubt: number;
+}
+
+interface Projection {
+  hoursLeft: number | null;
+  shareLeft: number;
+}
+
+/** When the part was last measured, or null if it never was. */
+export function measurementOf(part: Consumable): Moment | null {
+  if (part.measuredOn !== null) return { date: part.measuredOn, at: part.measuredAt };
+  const hasReading = part.currentValue !== null && part.currentValue !== part.startValue;
+  return hasReading ? momentAt(part.updatedAt) : null;
+}
+
+function drivenAtInstall(part: Consumable, driving: Driving): Bounds {
+  const byDate = drivenBefore(driving, { date: part.installedOn, at: part.installedAt });
+  if (part.hoursAtInstall !== null) {
+    const typedMs = Math.round(part.hoursAtInstall * HOUR_MS);
+    // Whatever was typed, laps after the install date were driven on this part.
+    return { leastMs: Math.min(typedMs, byDate.mostMs), mostMs: typedMs };
+  }
+  // The install day's laps all count, unless Replace split that day.
+  return part.installedAt === null ? { ...byDate, mostMs: byDate.leastMs } : byDate;
+}
+
+function drivenAtMeasurementMs(part: Consumable, driving: Driving, install: Bounds): number {
+  const measurement = measurementOf(part);
+  if (!measurement) return install.leastMs;
+  const { leastMs, mostMs } = drivenBefore(driving, measurement);
+  // Wear needs driving, so a reading with next to none before it follows that day's laps.
+  return leastMs - install.mostMs < LEAST_DATA_MS ? mostMs : leastMs;
+}
+
+function ratePerHourOf({ startValue, currentValue }: Consumable, overMs: number): number | null {
+  if (startValue === null || currentValue === null || overMs < LEAST_DATA_MS) return null;
+  const rate = (startValue - currentValue) / (overMs / HOUR_MS);
+  return rate > 0 ? rate : null;
+}
+
+function byMeasurement(
+  { startValue, currentValue, minValue }: Consumable,
+  ratePerHour: number | null,
+  hoursSinceMeasured: number,
+): Projection {
+  if (startValue === null || currentValue === null || minValue === null) {
+    return { hoursLeft: null, shareLeft: 1 };
+  }
+  if (currentValue <= minValue) return { hoursLeft: 0, shareLeft: 0 };
+  const usable = currentValue - minValue - (ratePerHour ?? 0) * hoursSinceMeasured;
+  return {
+    hoursLeft: ratePerHour === null ? null : usable / ratePerHour,
+    shareLeft: usable / (startValue - minValue),
+  };
+}
+
+function byServiceLife({ serviceLifeHours }: Consumable, hoursUsed: number): Projection {
+  if (!serviceLifeHours) return { hoursLeft: null, shareLeft: 1 };
+  const hoursLeft = serviceLifeHours - hoursUsed;
+  return { hoursLeft, shareLeft: hoursLeft / serviceLifeHours };
+}
+
+function worseOf(a: Projection, b: Projection): Projection {
+  const hoursLeft = Math.min(a.hoursLeft ?? Infinity, b.hoursLeft ?? Infinity);
+  return {
+    hoursLeft: hoursLeft === Infinity ? null : Math.max(withoutFloatError(hoursLeft), 0),
+    shareLeft: Math.max(Math.min(a.shareLeft, b.shareLeft), 0),
+  };
+}
+
+function statusOf(hoursLeft: number | null): WearStatus {
+  if (hoursLeft === null) return 'notEnoughData';
+  if (hoursLeft === 0) return 'replaceNow';
+  return hoursLeft < WARNING_HOURS ? 'low' : 'good';
+}
+
+/** The wear of a part that is on the car. */
+export function wearOf(part: Consumable, driving: Driving): Wear {
+  const install = drivenAtInstall(part, driving);
+  const measuredMs = drivenAtMeasurementMs(part, driving, install);
+  const hoursUsed = (driving.totalMs - install.leastMs) / HOUR_MS;
+  const hoursSinceMeasured = (driving.totalMs - measuredMs) / HOUR_MS;
+  const ratePerHour = ratePerHourOf(part, measuredMs - install.mostMs);
+  const { hoursLeft, shareLeft } = worseOf(
+    byMeasurement(part, ratePerHour, hoursSinceMeasured),
+    byServiceLife(part, hoursUsed),
+  );
+  const hoursPerEvent = driving.totalMs / HOUR_MS / driving.eventCount;
+
+  return {
+    status: statusOf(hoursLeft),
+    hoursUsed,
+    ratePerHour,
+    hoursLeft,
+    eventsLeft: hoursLeft !== null && hoursPerEvent > 0 ? hoursLeft / hoursPerEvent : null,
+    shareLeft,
+    hoursSinceMeasured,
+    hoursInDoubt: (Math.min(install.mostMs, driving.totalMs) - install.leastMs) / HOUR_MS,
+  };
+}
+
+/** How long a replaced part lasted. Laps that may have come after it are its successor's. */
+export function hoursLasted(part: Consumable, replaced: Moment, driving: Driving): number {
+  const lastedMs = drivenBefore(driving, replaced).leastMs - drivenAtInstall(part, driving).leastMs;
+  return Math.max(lastedMs, 0) / HOUR_MS;
+}
+
+export function isDue({ status }: Wear): boolean {
+  return status === 'replaceNow' || status === 'low';
+}

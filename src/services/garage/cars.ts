@@ -1,0 +1,85 @@
+import type { Car, Mod } from '../../domain/rows';
+import { HOUR_MS } from '../../domain/wear/driving';
+import type { CarSummary } from '../../domain/wear/parts';
+import type { Transaction } from '../database/database';
+import { deletionTime, editRow, saveRows } from '../database/rows';
+import type { Reader } from '../database/schema';
+import { addCar, listCars, type GarageCar } from '../logbook/cars';
+import { editDriver, loadDriver } from '../logbook/driver';
+import { loadDriving } from './driving';
+import { deleteMod, listMods } from './mods';
+import { listFittedParts } from './parts';
+
+async function summarise(reader: Reader, car: GarageCar): Promise<CarSummary> {
+  const { totalMs, eventCount } = await loadDriving(reader, car.id, []);
+  const parts = await listFittedParts(reader, car.id);
+  return { ...car, hoursOnTrack: totalMs / HOUR_MS, eventCount, parts };
+}
+
+export async function loadGarage(reader: Reader): Promise<CarSummary[]> {
+  const cars = await listCars(reader);
+  return Promise.all(cars.map((car) => summarise(reader, car)));
+}
+
+export async function loadCarSummary(reader: Reader, carId: string): Promise<CarSummary | null> {
+  const car = (await listCars(reader)).find(({ id }) => id === carId);
+  return car ? summarise(reader, car) : null;
+}
+
+export function makeDefaultCar(tx: Transaction, carId: string): Promise<void> {
+  return editDriver(tx, { defaultCarId: carId });
+}
+
+export type CarFields = Pick<Car, 'make' | 'model' | 'year' | 'nickname'>;
+export type ModFields = Pick<Mod, 'name' | 'installedOn' | 'notes'> & { modId: string | null };
+export type CarWithMods = Car & { mods: Mod[] };
+
+export function saveMod(
+  tx: Transaction,
+  carId: string,
+  { modId, ...mod }: ModFields,
+): Promise<void> {
+  return saveRows(tx, 'mods', [{ ...mod, carId, id: modId ?? tx.newId() }]);
+}
+
+function isUnchanged(fields: ModFields, mod: Mod): boolean {
+  const { modId, name, installedOn, notes } = fields;
+  return (
+    modId === mod.id && name === mod.name && installedOn === mod.installedOn && notes === mod.notes
+  );
+}
+
+/**
+ * Saves the car editor and gives the car's id. Only mods that differ from those it opened with
+ * are written, so that one edited on another phone meanwhile stays as it is.
+ */
+export async function saveCar(
+  tx: Transaction,
+  opened: CarWithMods | null,
+  { mods, ...fields }: CarFields & { mods: ModFields[] },
+): Promise<string> {
+  if (opened) await editRow(tx, 'cars', opened.id, fields);
+  const carId = opened?.id ?? (await addCar(tx, fields));
+  const before = opened?.mods ?? [];
+  const dropped = before.filter(({ id }) => !mods.some(({ modId }) => modId === id));
+  const changed = mods.filter((mod) => !before.some((old) => isUnchanged(mod, old)));
+  for (const { id } of dropped) await deleteMod(tx, id);
+  for (const mod of changed) await saveMod(tx, carId, mod);
+  return carId;
+}
+
+/** The car's row stays, so that its events keep its name. Its mods and parts hide with it. */
+export async function removeCar(tx: Transaction, carId: string): Promise<void> {
+  const withNotes = (await listMods(tx, carId)).filter((mod) => mod.notes !== '');
+  await saveRows(
+    tx,
+    'mods',
+    withNotes.map((mod) => ({ ...mod, notes: '' })),
+  );
+  await editRow(tx, 'cars', carId, { deletedAt: deletionTime(tx) });
+
+  if ((await loadDriver(tx)).defaultCarId !== carId) return;
+  // A guess among several cars would put new laps, and so their wear, on the wrong one.
+  const [heir, ...others] = await listCars(tx);
+  await editDriver(tx, { defaultCarId: heir && others.length === 0 ? heir.id : null });
+}

@@ -1,0 +1,79 @@
+import type { Consumable, Session } from '../../domain/rows';
+import { HOUR_MS, type Driving, type Run } from '../../domain/wear/driving';
+import { measurementOf } from '../../domain/wear/wear';
+import type { Reader } from '../database/schema';
+
+const DAY_MS = 24 * HOUR_MS;
+
+/** Time zones move an event by a day, and some drivers keep a long weekend in one event. */
+const EVENT_SPAN_DAYS = [-1, 0, 1, 2, 3];
+
+function dayNumberOf(dateOrInstant: string): number {
+  return Math.floor(Date.parse(dateOrInstant) / DAY_MS);
+}
+
+/** The days of events that may have been under way when one of these parts was worked on. */
+function daysToSplit(parts: readonly Consumable[]): Set<number> {
+  const workDays = parts
+    .flatMap((part) => [
+      part.installedAt,
+      part.replacedOn ? part.replacedAt : measurementOf(part)?.at,
+    ])
+    .flatMap((instant) => (instant ? [dayNumberOf(instant)] : []));
+  return new Set(workDays.flatMap((day) => EVENT_SPAN_DAYS.map((offset) => day - offset)));
+}
+
+type SessionTotal = Pick<Session, 'source' | 'state' | 'startedAt' | 'durationMs' | 'updatedAt'> &
+  Pick<Run, 'date' | 'drivenMs'>;
+
+function runOf({ date, drivenMs, ...session }: SessionTotal): Run {
+  const startMs = Date.parse(session.startedAt);
+  const daysIntoEvent = dayNumberOf(session.startedAt) - dayNumberOf(date);
+  const hasClock = session.source !== 'manual' && EVENT_SPAN_DAYS.includes(daysIntoEvent);
+  return {
+    date,
+    drivenMs,
+    clock: hasClock ? { startMs, endMs: startMs + (session.durationMs ?? Infinity) } : undefined,
+    savedMs: session.state === 'finalised' ? session.updatedAt : undefined,
+  };
+}
+
+async function listSessionRuns({ query }: Reader, eventIds: string[]): Promise<Run[]> {
+  if (eventIds.length === 0) return [];
+  const sessions = await query
+    .selectFrom('countedLaps')
+    .innerJoin('sessions', 'sessions.id', 'countedLaps.sessionId')
+    .innerJoin('events', 'events.id', 'countedLaps.eventId')
+    .select(['date', 'source', 'state', 'startedAt', 'durationMs', 'sessions.updatedAt'])
+    .select(({ fn }) => fn.sum<number>('timeMs').as('drivenMs'))
+    .where('countedLaps.eventId', 'in', eventIds)
+    .groupBy(['countedLaps.eventId', 'sessionId'])
+    .execute();
+  return sessions.map(runOf);
+}
+
+/** A car's driving: event by event, but session by session where these parts split a day. */
+export async function loadDriving(
+  reader: Reader,
+  carId: string,
+  parts: readonly Consumable[],
+): Promise<Driving> {
+  const events = await reader.query
+    .selectFrom('events')
+    .innerJoin('eventTotals', 'eventTotals.eventId', 'events.id')
+    .select(['id', 'events.date', 'drivenMs'])
+    .where('carId', '=', carId)
+    .execute();
+  const splitDays = daysToSplit(parts);
+  const isSplit = ({ date }: Run): boolean => splitDays.has(dayNumberOf(date));
+  const splitEventIds = events.filter(isSplit).map((event) => event.id);
+
+  return {
+    runs: [
+      ...events.filter((event) => !isSplit(event)),
+      ...(await listSessionRuns(reader, splitEventIds)),
+    ],
+    totalMs: events.reduce((totalMs, event) => totalMs + event.drivenMs, 0),
+    eventCount: events.length,
+  };
+}

@@ -1,0 +1,81 @@
+import type { NotNull } from 'kysely';
+import type { Car, Consumable } from '../../domain/rows';
+import { byUrgency, type FittedPart, type PastPart } from '../../domain/wear/parts';
+import { hoursLasted, isDue, wearOf } from '../../domain/wear/wear';
+import type { Reader } from '../database/schema';
+import { listCars } from '../logbook/cars';
+import { loadDriving } from './driving';
+import { findKept } from './kept';
+
+/** The parts on a car, the most urgent first. */
+export async function listFittedParts(reader: Reader, carId: string): Promise<FittedPart[]> {
+  const parts = await reader.query
+    .selectFrom('consumables')
+    .selectAll()
+    .where('carId', '=', carId)
+    .where('deletedAt', 'is', null)
+    .where('replacedOn', 'is', null)
+    .orderBy('type')
+    .orderBy('axle')
+    .execute();
+  const driving = await loadDriving(reader, carId, parts);
+  return parts.map((part) => ({ part, wear: wearOf(part, driving) })).sort(byUrgency);
+}
+
+/** The parts that a car has used up, the latest first. */
+export async function listPastParts(reader: Reader, carId: string): Promise<PastPart[]> {
+  const parts = await reader.query
+    .selectFrom('consumables')
+    .selectAll()
+    .where('carId', '=', carId)
+    .where('deletedAt', 'is', null)
+    .where('replacedOn', 'is not', null)
+    .$narrowType<{ replacedOn: NotNull }>()
+    .orderBy('replacedOn', 'desc')
+    .orderBy('replacedAt', 'desc')
+    .execute();
+  const driving = await loadDriving(reader, carId, parts);
+  return parts.map((part) => ({
+    part,
+    hoursLasted: hoursLasted(part, { date: part.replacedOn, at: part.replacedAt }, driving),
+  }));
+}
+
+export type DuePart = FittedPart & { car: Car };
+
+/** Parts with under an hour left, on one car or on all that are in the garage. */
+export async function listDueParts(reader: Reader, carId?: string): Promise<DuePart[]> {
+  const cars = (await listCars(reader)).filter((car) => carId === undefined || car.id === carId);
+  const due: DuePart[] = [];
+  for (const car of cars) {
+    const fitted = await listFittedParts(reader, car.id);
+    due.push(...fitted.filter(({ wear }) => isDue(wear)).map((part) => ({ ...part, car })));
+  }
+  return due.sort(byUrgency);
+}
+
+export interface PartPage {
+  car: Car;
+  shown: FittedPart | PastPart;
+  /** The other parts that have done the same job on this car. */
+  past: PastPart[];
+}
+
+function doSameJob(a: Consumable, b: Consumable): boolean {
+  return (
+    a.type === b.type &&
+    a.axle === b.axle &&
+    (a.type === 'pads' || a.type === 'tires' || a.label === b.label)
+  );
+}
+
+export async function loadPartPage(reader: Reader, partId: string): Promise<PartPage | null> {
+  const part = await findKept(reader, 'consumables', partId);
+  const car = part && (await findKept(reader, 'cars', part.carId));
+  if (!part || !car) return null;
+  const allPast = await listPastParts(reader, car.id);
+  const past = allPast.filter((other) => other.part.id !== partId && doSameJob(other.part, part));
+  const replaced = allPast.find((other) => other.part.id === partId);
+  const shown = replaced ?? { part, wear: wearOf(part, await loadDriving(reader, car.id, [part])) };
+  return { car, shown, past };
+}

@@ -27,19 +27,12 @@ const envelope = change.extend({
   updatedAt: epochMs.max(LAST_INSTANT_MS),
 });
 
-const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
 const DATE_FIELD = /^date$|On$|At$/;
-
-function holdsBrokenText(value: unknown): boolean {
-  if (typeof value === 'string') return NUL_OR_LONE_SURROGATE.test(value);
-  return typeof value === 'object' && value !== null && Object.values(value).some(holdsBrokenText);
-}
 
 /** What the row schemas allow but PostgreSQL would fail the whole push over. */
 function storageProblem(row: Record<string, unknown>): string | null {
   for (const field in row) {
     const value = row[field];
-    if (holdsBrokenText(value)) return `${field}: Holds a character that can't be stored`;
     if (typeof value === 'string' && value.startsWith('0000-') && DATE_FIELD.test(field)) {
       return `${field}: There is no year 0000`;
     }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 
+// A NUL or half an emoji can come in with pasted text, and PostgreSQL can store neither.
+const text = z.string().overwrite((typed) => typed.replace(/[\0\ud800-\udfff]/gu, ''));
+
 export const id = z.guid();
-export const name = z.string().max(LIMITS.nameLength);
-export const notes = z.string().max(LIMITS.notesLength).default('');
+export const name = text.max(LIMITS.nameLength);
+export const notes = text.max(LIMITS.notesLength).default('');
 /** `YYYY-MM-DD`. It never shifts with the time zone. */
 export const calendarDate = z.iso.date();
 export const instant = z.iso.datetime({ offset: true });

@@ -8,6 +8,7 @@ import { createSync, type Sync } from './sync/sync';
 /** The services that hold state. The rest are plain functions that take a database. */
 export interface Services {
   device: Device;
+  serverUrl: string;
   preferences: Preferences;
   account: Account;
   sync: Sync;
@@ -20,5 +21,5 @@ export function createServices(device: Device, serverSettings: ServerSettings): 
   const account = createAccount(device, createDatabases(device), createServer(serverSettings));
   const sync = createSync(device, account);
   const ready = Promise.all([preferences.load(), account.load()]).then(() => undefined);
-  return { device, preferences, account, sync, ready };
+  return { device, serverUrl: serverSettings.serverUrl, preferences, account, sync, ready };
 }

@@ -4,13 +4,21 @@ import { Button, Sheet } from '../ui';
 
 interface EditorSheetProps {
   title: string;
+  /** Left out, the button reads Save. */
+  saveLabel?: string;
   editor: { isSaving: boolean; submit(): void; confirmClosing(): Promise<boolean> };
   onClose(): void;
   children: ReactNode;
 }
 
 /** A short form over the screen that needs its result. */
-export function EditorSheet({ title, editor, onClose, children }: EditorSheetProps): ReactElement {
+export function EditorSheet({
+  title,
+  saveLabel,
+  editor,
+  onClose,
+  children,
+}: EditorSheetProps): ReactElement {
   const { common } = useStrings();
 
   async function close(): Promise<void> {
@@ -20,7 +28,7 @@ export function EditorSheet({ title, editor, onClose, children }: EditorSheetPro
   return (
     <Sheet title={title} onClose={close}>
       {children}
-      <Button label={common.save} isBusy={editor.isSaving} onPress={editor.submit} />
+      <Button label={saveLabel ?? common.save} isBusy={editor.isSaving} onPress={editor.submit} />
     </Sheet>
   );
 }

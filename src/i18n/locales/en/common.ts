@@ -7,6 +7,7 @@ export const common = {
   tabs: { home: 'Home', tracks: 'Tracks', garage: 'Garage', settings: 'Settings' },
 
   save: 'Save',
+  add: 'Add',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

@@ -8,6 +8,7 @@ export const common: typeof english = {
   tabs: { home: 'ホーム', tracks: 'サーキット', garage: 'ガレージ', settings: '設定' },
 
   save: '保存',
+  add: '追加',
   cancel: 'キャンセル',
   close: '閉じる',
   delete: '削除',

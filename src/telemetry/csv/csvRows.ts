@@ -38,10 +38,10 @@ export function createCsvRows(
   let [lastLat, lastLon, lastMovedMs] = [NaN, NaN, NaN];
 
   function read(row: string): void {
-    if (isComment(row)) return onComment(row);
     const cells = splitCells(row, separator, lastAt + 1);
     const lat = readNumber(cells[latAt]);
     const lon = readNumber(cells[lonAt]);
+    if (!lat && isComment(row)) return onComment(row);
     if (!lat && isFiller(row)) return;
 
     const clockMs = readMs(cells[timeAt] ?? '');

@@ -89,11 +89,15 @@ function firstRows(
 
 function findHeader(lines: readonly string[]): number {
   const top = lines.slice(0, MOST_LINES_SEARCHED);
-  const headerAt = top.findIndex((line) => /lat/i.test(line) && namesAll(line, ['lat', 'lon']));
+  // The patterns spare most lines the slow look at their cells.
+  const headerAt = top.findIndex(
+    (line) => /lat/i.test(line) && /lon|lng/i.test(line) && namesAll(line, ['lat', 'lon']),
+  );
   if (headerAt >= 0) return headerAt;
-  const isLogHeader = (line: string): boolean =>
-    /speed|rpm/i.test(line) && (namesAll(line, ['time', 'speed']) || namesAll(line, ['rpm']));
-  throw new ImportRefusal(top.some(isLogHeader) ? 'noPositions' : 'unknownFormat');
+  const isLog = top.some(
+    (line) => /time/i.test(line) && /speed|rpm/i.test(line) && namesAll(line, ['time']),
+  );
+  throw new ImportRefusal(isLog ? 'noPositions' : 'unknownFormat');
 }
 
 function namesAll(line: string, channels: readonly Channel[]): boolean {

@@ -1,14 +1,23 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
-export function useIsOnline(): boolean {
+/** Null until the phone has answered, so that neither state flashes by. */
+function useSignal(): boolean | null {
   const { connectivity } = useServices().device;
-  const [isOnline, setIsOnline] = useState(false);
+  const [hasSignal, setHasSignal] = useState<boolean | null>(null);
 
   useEffect(() => {
-    void connectivity.isOnline().then(setIsOnline);
-    return connectivity.onChange(setIsOnline);
+    void connectivity.isOnline().then(setHasSignal);
+    return connectivity.onChange(setHasSignal);
   }, [connectivity]);
 
-  return isOnline;
+  return hasSignal;
+}
+
+export function useIsOnline(): boolean {
+  return useSignal() === true;
+}
+
+export function useIsOffline(): boolean {
+  return useSignal() === false;
 }

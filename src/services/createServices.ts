@@ -3,6 +3,7 @@ import { createAccount, type Account } from './account/account';
 import { createServer, type ServerSettings } from './account/server';
 import { createDatabases } from './database/databases';
 import { createPreferences, type Preferences } from './preferences';
+import { createRecorder, type Recorder } from './recording/recorder';
 import { createSync, type Sync } from './sync/sync';
 
 /** The services that hold state. The rest are plain functions that take a database. */
@@ -12,6 +13,7 @@ export interface Services {
   preferences: Preferences;
   account: Account;
   sync: Sync;
+  recorder: Recorder;
   /** Settles once the stored preferences and the last driver's logbook are open. */
   ready: Promise<void>;
 }
@@ -20,6 +22,16 @@ export function createServices(device: Device, serverSettings: ServerSettings): 
   const preferences = createPreferences(device);
   const account = createAccount(device, createDatabases(device), createServer(serverSettings));
   const sync = createSync(device, account);
-  const ready = Promise.all([preferences.load(), account.load()]).then(() => undefined);
-  return { device, serverUrl: serverSettings.serverUrl, preferences, account, sync, ready };
+  const loaded = Promise.all([preferences.load(), account.load()]);
+  const recorder = createRecorder({ device, account, preferences, loaded });
+  const ready = loaded.then(recorder.resume);
+  return {
+    device,
+    serverUrl: serverSettings.serverUrl,
+    preferences,
+    account,
+    sync,
+    recorder,
+    ready,
+  };
 }

@@ -1,0 +1,19 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import licences from '../../../assets/licences.json';
+import { dependencies } from '../../../package.json';
+import { openApp } from '../../../test/openApp';
+import { startPhone } from '../../../test/testPhone';
+
+it('shows the privacy policy to someone who has not signed in', async () => {
+  await openApp(await startPhone(), '/about');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Privacy policy' }));
+
+  expect(await screen.findByText('What stays on your phone')).toBeOnTheScreen();
+});
+
+it('has the licence of every dependency (`npm run licences` renews them)', () => {
+  const credited = licences.flatMap((licence) => licence.packages);
+
+  expect(Object.keys(dependencies).filter((name) => !credited.includes(name))).toEqual([]);
+});

@@ -1,0 +1,80 @@
+import { distanceM } from './geo';
+import type { Session } from './rows';
+import { evenSteps } from './traces/columns';
+import { positionAt } from './traces/measures';
+import type { Interval } from './traces/survey';
+import { durationMsOf, type Trace } from './traces/trace';
+
+// Three signs that two timings are of one run: their clocks, their lap times and their paths.
+
+/** Two clocks can be seconds apart, and less than this can't hold a lap. */
+const LEAST_OVERLAP_MS = 20_000;
+/** How far a phone and a logger can differ on one lap. */
+const SAME_LAP_MS = 250;
+const SAME_PLACE_M = 30;
+const MOMENTS_COMPARED = 40;
+/** The rest allows for a spell of weak GPS. */
+const AGREEING_SHARE = 0.8;
+const LEAST_TELLING_LAPS = 3;
+
+function shared(first: Interval, second: Interval): Interval {
+  return { fromMs: Math.max(first.fromMs, second.fromMs), toMs: Math.min(first.toMs, second.toMs) };
+}
+
+/** In epoch time. Typed times have no length, and a running recording has no end. */
+export function intervalOf(session: Pick<Session, 'startedAt' | 'durationMs' | 'state'>): Interval {
+  const fromMs = Date.parse(session.startedAt);
+  if (session.state === 'recording') return { fromMs, toMs: Infinity };
+  return { fromMs, toMs: fromMs + (session.durationMs ?? 0) };
+}
+
+export function overlaps(first: Interval, second: Interval): boolean {
+  const { fromMs, toMs } = shared(first, second);
+  return toMs - fromMs >= LEAST_OVERLAP_MS;
+}
+
+export interface LapAgreement {
+  /** How many laps agree. */
+  count: number;
+  /** Where the first of them is in each list. */
+  firstIndex: number;
+  secondIndex: number;
+}
+
+/** Slides one list of lap times along the other, to where most of them agree. */
+export function agreementOf(firstMs: readonly number[], secondMs: readonly number[]): LapAgreement {
+  let best = { count: 0, firstIndex: 0, secondIndex: 0 };
+  for (let shift = 1 - firstMs.length; shift < secondMs.length; shift += 1) {
+    const end = Math.min(firstMs.length, secondMs.length - shift);
+    let count = 0;
+    let firstIndex = 0;
+    for (let i = Math.max(0, -shift); i < end; i += 1) {
+      if (Math.abs(firstMs[i]! - secondMs[i + shift]!) > SAME_LAP_MS) continue;
+      if (count === 0) firstIndex = i;
+      count += 1;
+    }
+    if (count > best.count) best = { count, firstIndex, secondIndex: firstIndex + shift };
+  }
+  return best;
+}
+
+/** Whether lap times alone show one run, for a timing that has no path to compare. */
+export function haveSameLaps(firstMs: readonly number[], secondMs: readonly number[]): boolean {
+  const { count } = agreementOf(firstMs, secondMs);
+  const possible = Math.min(firstMs.length, secondMs.length);
+  return count >= LEAST_TELLING_LAPS && count >= AGREEING_SHARE * possible;
+}
+
+/** Whether two traces put the car in the same places, if the first starts `offsetMs` into the second. */
+export function haveSamePath(first: Trace, second: Trace, offsetMs: number): boolean {
+  const { fromMs, toMs } = shared(
+    { fromMs: offsetMs, toMs: offsetMs + durationMsOf(first) },
+    { fromMs: 0, toMs: durationMsOf(second) },
+  );
+  if (toMs <= fromMs) return false;
+  const momentsMs = evenSteps(fromMs, toMs, (toMs - fromMs) / MOMENTS_COMPARED);
+  const together = momentsMs.filter(
+    (tMs) => distanceM(positionAt(first, tMs - offsetMs), positionAt(second, tMs)) <= SAME_PLACE_M,
+  );
+  return together.length >= AGREEING_SHARE * momentsMs.length;
+}

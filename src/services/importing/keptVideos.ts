@@ -1,0 +1,56 @@
+import type { Videos } from '../../device/files';
+import type { Database, Transaction } from '../database/database';
+import type { Reader, Schema } from '../database/schema';
+
+export type StoredChapter = Schema['sessionVideos'];
+
+export interface KeptChapter extends Omit<StoredChapter, 'address'> {
+  /** Null unless the chapter is playable. */
+  uri: string | null;
+  state: 'playable' | 'missing' | 'removed';
+}
+
+export function listStoredChapters({ query }: Reader, sessionId: string): Promise<StoredChapter[]> {
+  return query
+    .selectFrom('sessionVideos')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .orderBy('position')
+    .execute();
+}
+
+/** A session's video files in playing order. Empty if it wasn't imported from video here. */
+export async function listChapters(
+  reader: Reader,
+  videos: Videos,
+  sessionId: string,
+): Promise<KeptChapter[]> {
+  async function locate({ address, ...chapter }: StoredChapter): Promise<KeptChapter> {
+    if (address === null) return { ...chapter, uri: null, state: 'removed' };
+    const uri = await videos.locate(address);
+    return { ...chapter, uri, state: uri ? 'playable' : 'missing' };
+  }
+  return Promise.all((await listStoredChapters(reader, sessionId)).map(locate));
+}
+
+/** The laps and the trace stay, and the video can be relinked. */
+export async function removeVideo({ query }: Transaction, sessionId: string): Promise<void> {
+  await query
+    .updateTable('sessionVideos')
+    .set({ address: null })
+    .where('sessionId', '=', sessionId)
+    .execute();
+}
+
+/** Deletes the app's copy of each video that no session uses. After a failure, the next call does. */
+export async function clearUnusedVideos(database: Database, videos: Videos): Promise<void> {
+  // Holding the connection keeps out an import that has kept its video but not yet committed.
+  await database.query
+    .connection()
+    .execute(async (query) => {
+      const rows = await query.selectFrom('sessionVideos').select('address').execute();
+      const addresses = rows.flatMap((row) => row.address ?? []);
+      await videos.keepOnly(addresses, database.userId);
+    })
+    .catch(console.warn);
+}

@@ -1,0 +1,74 @@
+import type { Session } from '../../domain/rows';
+import { intervalOf, overlaps } from '../../domain/sameRun';
+import type { Interval } from '../../domain/traces/survey';
+import type { Transaction } from '../database/database';
+import { editRow, getRow } from '../database/rows';
+import type { Reader } from '../database/schema';
+
+/** Longer than any session, with room for a start that was stored with a zone offset. */
+const SEARCH_MARGIN_MS = 2 * 24 * 3_600_000;
+
+/** The sessions that count, and that by their clocks were driven during an interval. */
+export async function listCountedDuring({ query }: Reader, interval: Interval): Promise<Session[]> {
+  const sessions = await query
+    .selectFrom('shownSessions')
+    .selectAll()
+    .where('startedAt', '>', new Date(interval.fromMs - SEARCH_MARGIN_MS).toISOString())
+    .where('startedAt', '<', new Date(interval.fromMs + SEARCH_MARGIN_MS).toISOString())
+    .where('supersededBy', 'is', null)
+    .orderBy('startedAt')
+    .execute();
+  return sessions.filter((session) => overlaps(intervalOf(session), interval));
+}
+
+function listSupersededBy({ query }: Reader, sessionId: string): Promise<Session[]> {
+  return query
+    .selectFrom('shownSessions')
+    .selectAll()
+    .where('supersededBy', '=', sessionId)
+    .orderBy('rateHz', 'desc')
+    .execute();
+}
+
+/** Makes one timing count in place of another, and of all that the other stood in for. */
+export async function supersede(tx: Transaction, sessionId: string, byId: string): Promise<void> {
+  const others = await listSupersededBy(tx, sessionId);
+  for (const id of [sessionId, ...others.map((other) => other.id)]) {
+    await editRow(tx, 'sessions', id, { supersededBy: byId });
+  }
+}
+
+/** One file can hold a whole day, and so stand in for several sessions. */
+function areSeparateParts(first: Session, second: Session, whole: Session): boolean {
+  const isPart = (part: Session): boolean => overlaps(intervalOf(part), intervalOf(whole));
+  return isPart(first) && isPart(second) && !overlaps(intervalOf(first), intervalOf(second));
+}
+
+/** When a timing stops counting, lets one timing count of each run that it stood in for. */
+export async function handOverRuns(
+  tx: Transaction,
+  outgoing: Session,
+  favouriteId?: string,
+): Promise<void> {
+  const isFavourite = (session: Session): number => Number(session.id === favouriteId);
+  const waiting = await listSupersededBy(tx, outgoing.id);
+  const heirs: Session[] = [];
+  for (const session of waiting.sort((a, b) => isFavourite(b) - isFavourite(a))) {
+    const heir = heirs.find((other) => !areSeparateParts(other, session, outgoing));
+    if (!heir) heirs.push(session);
+    await editRow(tx, 'sessions', session.id, { supersededBy: heir?.id ?? null });
+  }
+}
+
+/** Makes a superseded session the one that counts for its run. */
+export async function countThisTiming(tx: Transaction, sessionId: string): Promise<void> {
+  const session = await getRow(tx, 'sessions', sessionId);
+  if (session.supersededBy === null) return;
+  const outgoing = await getRow(tx, 'sessions', session.supersededBy);
+  await handOverRuns(tx, outgoing, sessionId);
+  // Editing a session that another phone has deleted would bring it back.
+  if (outgoing.deletedAt === null) await supersede(tx, outgoing.id, sessionId);
+  for (const other of await listCountedDuring(tx, intervalOf(session))) {
+    if (other.id !== sessionId) await supersede(tx, other.id, sessionId);
+  }
+}

@@ -1,0 +1,59 @@
+import { cutLaps } from '../../domain/laps/cutLaps';
+import { createCheckpoint, type JobOptions } from '../../domain/longJob';
+import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
+import type { Transaction } from '../database/database';
+import { editRow, getRow } from '../database/rows';
+import type { Reader } from '../database/schema';
+import { timeSession } from '../logbook/sessions';
+import { loadTrace } from '../logbook/traces';
+
+/** The ids of a layout's sessions whose trace is on this phone, oldest first. */
+export async function listTracedSessions({ query }: Reader, layoutId: string): Promise<string[]> {
+  const sessions = await query
+    .selectFrom('events')
+    .innerJoin('shownSessions as sessions', 'sessions.eventId', 'events.id')
+    .innerJoin('traceChunks', 'traceChunks.sessionId', 'sessions.id')
+    .select('sessions.id')
+    .where('events.layoutId', '=', layoutId)
+    .where('traceChunks.position', '=', 0)
+    .orderBy('sessions.startedAt')
+    .execute();
+  return sessions.map((session) => session.id);
+}
+
+/**
+ * Times a layout's sessions again on its stored line, and gives how many. A session that would be
+ * left without laps, such as one from another track, keeps those that it has.
+ */
+export async function retimeLayout(
+  tx: Transaction,
+  layoutId: string,
+  options?: JobOptions,
+): Promise<number> {
+  const line = lineOf(await getRow(tx, 'layouts', layoutId));
+  if (!line) return 0;
+  const checkpoint = createCheckpoint(options);
+  const sessionIds = await listTracedSessions(tx, layoutId);
+  let timedCount = 0;
+  for (const [index, sessionId] of sessionIds.entries()) {
+    await checkpoint(index / sessionIds.length);
+    const { source } = await getRow(tx, 'sessions', sessionId);
+    const trace = (await loadTrace(tx, sessionId))!;
+    const laps = cutLaps(trace, line, { lengthM: null, isImported: source !== 'live' });
+    if (!laps.some((lap) => lap.number > 0)) continue;
+    await timeSession(tx, sessionId, { trace, line });
+    timedCount += 1;
+  }
+  return timedCount;
+}
+
+/** Gives a layout a new line, and times its sessions on it. */
+export async function moveLayoutLine(
+  tx: Transaction,
+  layoutId: string,
+  line: TimingLine,
+  options?: JobOptions,
+): Promise<void> {
+  await editRow(tx, 'layouts', layoutId, lineColumns(line));
+  await retimeLayout(tx, layoutId, options);
+}

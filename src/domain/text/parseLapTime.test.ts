@@ -17,6 +17,7 @@ it.each([
   '1:58:432',
   '1m 58.432s',
   '118.432 s',
+  '1分58秒432',
   '１：５８．４３２',
 ])('reads %s', (typed) => {
   expect(parseLapTime(typed)).toBe(118_432);

@@ -22,6 +22,8 @@ export function parseLapTime(typed: string): number | null {
     .toLowerCase()
     .replace(/[’′]/g, "'")
     .replace(/''|”/g, '"')
+    .replace('分', 'm')
+    .replace('秒', 's')
     .replace(/\s*([ms])\s*/g, '$1')
     .trim();
   const believable = SPELLINGS.map((spelling) => readingOf(text, spelling)).filter(

@@ -32,9 +32,11 @@ export function fileNameOf(userId: string): string {
 }
 
 async function prepare(connection: SqliteConnection): Promise<void> {
-  await connection.runScript(
-    'pragma journal_mode = wal; pragma busy_timeout = 5000; pragma temp_store = memory',
-  );
+  await connection.runScript(`
+    pragma journal_mode = wal;
+    pragma journal_size_limit = 4194304;
+    pragma busy_timeout = 5000;
+    pragma temp_store = memory`);
   await migrate(connection, MIGRATIONS);
   // Views and triggers are temporary, so that changing a rule needs no migration.
   for (const [name, select] of Object.entries(SHOWN_ROWS_SQL)) {

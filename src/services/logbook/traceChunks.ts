@@ -71,3 +71,14 @@ export function decodeTrace(chunks: readonly Uint8Array[]): Trace | null {
   }
   return Object.fromEntries(columns) as unknown as Trace;
 }
+
+/** The length of the chunk that these bytes start with, or null if they start with none. */
+export function chunkLengthOf(bytes: Uint8Array): number | null {
+  if (bytes.length < HEADER_BYTES || bytes[0] !== FORMAT_VERSION) return null;
+  const presentBits = headerOf(bytes).getUint8(1);
+  const hasRequiredChannels = (presentBits & 0b1111) === 0b1111;
+  const present = CHANNELS.filter((_, channel) => presentBits & (1 << channel));
+  const fixBytes = present.reduce((sum, [, Column]) => sum + Column.BYTES_PER_ELEMENT, 0);
+  const length = HEADER_BYTES + fixCountOf(bytes) * fixBytes;
+  return hasRequiredChannels && length <= bytes.length ? length : null;
+}

@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 import { useStrings } from '../contexts/LanguageContext';
 import { useDatabase, useServices } from '../contexts/ServicesContext';
+import { CancelledError } from '../domain/longJob';
 import type { Transaction } from '../services/database/database';
 import { isDiskFull } from '../services/database/diskFull';
 
-/** Gives the work's result, or null if it failed, which the driver has then been told. */
+/** Gives the work's result, or null if it was cancelled or failed. The driver is told of a failure. */
 export type LogbookWrite = <Result>(
   work: (tx: Transaction) => Promise<Result>,
 ) => Promise<{ result: Result } | null>;
@@ -19,6 +20,7 @@ export function useLogbookWrite(): LogbookWrite {
       try {
         return { result: await database.write(work) };
       } catch (error) {
+        if (error instanceof CancelledError) return null;
         console.warn(error);
         dialogs.alert(
           errors.saveFailed,

@@ -2,6 +2,7 @@ import type { Device } from '../device/Device';
 import { createAccount, type Account } from './account/account';
 import { createServer, type ServerSettings } from './account/server';
 import { createDatabases } from './database/databases';
+import { clearUnusedVideos } from './importing/keptVideos';
 import { createPreferences, type Preferences } from './preferences';
 import { createRecorder, type Recorder } from './recording/recorder';
 import { createSync, type Sync } from './sync/sync';
@@ -21,6 +22,10 @@ export interface Services {
 export function createServices(device: Device, serverSettings: ServerSettings): Services {
   const preferences = createPreferences(device);
   const account = createAccount(device, createDatabases(device), createServer(serverSettings));
+  account.store.subscribe(({ driver }, before) => {
+    if (!driver || driver.database === before.driver?.database) return;
+    driver.database.onWrite(() => void clearUnusedVideos(driver.database, device.videos));
+  });
   const sync = createSync(device, account);
   const loaded = Promise.all([preferences.load(), account.load()]);
   const recorder = createRecorder({ device, account, preferences, loaded });

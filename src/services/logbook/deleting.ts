@@ -1,17 +1,11 @@
 import type { Transaction } from '../database/database';
-import { deletionTime, editRow } from '../database/rows';
+import { deletionTime, editRow, getRow } from '../database/rows';
+import { handOverRuns } from '../importing/sameRun';
 
 /** Also erases the session's trace, and lets any timing that it superseded count again. */
 export async function deleteSession(tx: Transaction, sessionId: string): Promise<void> {
   await editRow(tx, 'sessions', sessionId, { deletedAt: deletionTime(tx), notes: '' });
-  const [heir, ...others] = await tx.query
-    .selectFrom('shownSessions')
-    .select('id')
-    .where('supersededBy', '=', sessionId)
-    .execute();
-  if (!heir) return;
-  await editRow(tx, 'sessions', heir.id, { supersededBy: null });
-  for (const { id } of others) await editRow(tx, 'sessions', id, { supersededBy: heir.id });
+  await handOverRuns(tx, await getRow(tx, 'sessions', sessionId));
 }
 
 /** A session that is still recording stays, and so keeps its event shown. */

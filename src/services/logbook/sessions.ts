@@ -1,6 +1,7 @@
 import { carryChoices } from '../../domain/laps/carryChoices';
 import { cutLaps } from '../../domain/laps/cutLaps';
 import { learnLengthM } from '../../domain/laps/judgeLaps';
+import { isElsewhere } from '../../domain/laps/layoutFit';
 import type { Layout } from '../../domain/rows';
 import type { TimingLine } from '../../domain/timingLine';
 import { rateHzOf } from '../../domain/traces/measures';
@@ -51,7 +52,11 @@ export async function timeSession(
   const session = await getRow(tx, 'sessions', sessionId);
   const event = await getRow(tx, 'events', session.eventId);
   const layout = await getRow(tx, 'layouts', event.layoutId);
-  const rules = { lengthM: layout.lengthM, isImported: session.source !== 'live' };
+  const isAtLayout = !isElsewhere(trace, layout);
+  const rules = {
+    lengthM: isAtLayout ? layout.lengthM : null,
+    isImported: session.source !== 'live',
+  };
   const cut = line ? cutLaps(trace, line, rules) : [];
   const firstFrameMs = await firstFrameMsOf(tx, sessionId);
 
@@ -60,7 +65,7 @@ export async function timeSession(
     videoOffsetMs: firstFrameMs === null ? null : Math.round(lap.startMs - firstFrameMs),
   }));
   await replaceLaps(tx, sessionId, laps);
-  await rememberLength(tx, layout, learnLengthM(cut));
+  if (isAtLayout) await rememberLength(tx, layout, learnLengthM(cut));
 }
 
 async function firstFrameMsOf(tx: Transaction, sessionId: string): Promise<number | null> {

@@ -27,6 +27,7 @@ export function createStandInGps(): StandInGps {
       if (state.getState().permission === 'notAsked') state.setState({ permission: 'whileInUse' });
     },
     askAlways: async () => state.setState({ permission: 'always' }),
+    openServicesSettings: async () => state.setState({ areServicesOn: true }),
     async watch(watcher) {
       watchers.add(watcher);
       return () => void watchers.delete(watcher);

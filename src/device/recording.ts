@@ -28,6 +28,8 @@ export interface Gps {
   askWhileInUse(): Promise<void>;
   /** On Android this leaves the app for Settings. */
   askAlways(): Promise<void>;
+  /** Leads as near to the phone's own location switch as an app can. */
+  openServicesSettings(): Promise<void>;
   /** Fixes for as long as the app is in front. Not for recording. */
   watch(listener: (fix: GpsFix) => void): Promise<Unsubscribe>;
   /**

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 import type { Gps, GpsFix, LocationAccess } from '../recording';
 
 // The phone keeps this name across updates, and ends a task whose name the app no longer defines.
@@ -62,6 +63,11 @@ export const gps: Gps = {
   async askAlways() {
     await Location.requestBackgroundPermissionsAsync();
   },
+
+  openServicesSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 
   async watch(listener) {
     const subscription = await Location.watchPositionAsync(TOP_RATE, (location) => {

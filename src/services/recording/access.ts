@@ -1,5 +1,5 @@
 import type { Device, Foreground, Question } from '../../device/Device';
-import type { LocationAccess } from '../../device/recording';
+import type { Gps, LocationAccess } from '../../device/recording';
 import type { Strings } from '../../i18n';
 
 const ASKED_ALWAYS_KEY = 'askedForAlways';
@@ -21,7 +21,7 @@ export function blockerOf(access: LocationAccess): Blocker | null {
 }
 
 /** Asks after a refusal too, since that is how Android reports an expired "Only this time". */
-export async function askForLocation({ gps }: Pick<Device, 'gps'>): Promise<void> {
+export async function askForLocation(gps: Gps): Promise<void> {
   const { permission } = await gps.access();
   if (permission !== 'whileInUse' && permission !== 'always') await gps.askWhileInUse();
 }

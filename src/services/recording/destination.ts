@@ -20,10 +20,13 @@ type VisitedPlace = Place & { lastDate: string };
 
 /** What the logbook offers to fill a recording's destination in from. */
 export interface Paddock {
+  today: string;
   places: VisitedPlace[];
   cars: GarageCar[];
   /** The latest to be added or edited comes first. */
   todaysEvents: TrackEvent[];
+  /** The event that the driver came from, if any. */
+  chosenEvent: TrackEvent | null;
 }
 
 export async function listVisitedPlaces(reader: Reader): Promise<VisitedPlace[]> {
@@ -37,14 +40,20 @@ export async function listVisitedPlaces(reader: Reader): Promise<VisitedPlace[]>
   return places.map((place) => ({ ...place, lastDate: lastDates.get(place.id) ?? '' }));
 }
 
-export async function loadPaddock(reader: Reader, today: string): Promise<Paddock> {
-  const todaysEvents = await reader.query
+export async function loadPaddock(reader: Reader, today: string, eventId = ''): Promise<Paddock> {
+  const events = await reader.query
     .selectFrom('shownEvents')
     .selectAll()
-    .where('date', '=', today)
+    .where((where) => where.or({ date: today, id: eventId }))
     .orderBy('updatedAt', 'desc')
     .execute();
-  return { places: await listVisitedPlaces(reader), cars: await listCars(reader), todaysEvents };
+  return {
+    today,
+    places: await listVisitedPlaces(reader),
+    cars: await listCars(reader),
+    todaysEvents: events.filter((event) => event.date === today),
+    chosenEvent: events.find((event) => event.id === eventId) ?? null,
+  };
 }
 
 function distanceToLineM(place: Place, position: GeoPoint): number | null {

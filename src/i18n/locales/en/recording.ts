@@ -55,6 +55,7 @@ export const recording = {
   weakGps: 'Weak GPS',
   weakGpsAdvice: 'Give the phone a clear view of the sky.',
   outLap: 'Out-lap',
+  lapsTimed: (count: number): string => `${count} timed`,
   currentLap: 'Current lap',
   delta: 'Delta to best',
   lastLap: 'Last lap',
@@ -72,8 +73,11 @@ export const recording = {
 
   keepRecording: 'Keep recording',
   prompts: {
-    twoHours: { title: 'Recording for over 2 hours', body: 'Stop if you have finished driving.' },
-    parked: { title: 'Parked for 10 minutes', body: 'Stop if this session is over.' },
+    twoHours: { title: 'Over 2 hours. Time to stop?', body: 'Stintbook is still recording.' },
+    parked: {
+      title: 'Parked for 10 minutes. Time to stop?',
+      body: 'Stintbook is still recording.',
+    },
   },
   saveProblems: {
     diskFull: {

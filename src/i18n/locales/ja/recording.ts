@@ -60,6 +60,7 @@ export const recording: typeof english = {
   weakGps: 'GPS信号が弱い',
   weakGpsAdvice: '空がよく見える位置に端末を置いてください。',
   outLap: 'アウトラップ',
+  lapsTimed: (count) => `${count}周計測`,
   currentLap: '現在のラップ',
   delta: 'ベストとの差',
   lastLap: '前のラップ',
@@ -77,8 +78,11 @@ export const recording: typeof english = {
 
   keepRecording: '計測を続ける',
   prompts: {
-    twoHours: { title: '計測が2時間を超えました', body: '走行を終えていたら停止してください。' },
-    parked: { title: '10分間停車しています', body: 'セッションが終わっていたら停止してください。' },
+    twoHours: {
+      title: '2時間を超えました。停止しますか？',
+      body: 'Stintbookは計測を続けています。',
+    },
+    parked: { title: '10分間停車中です。停止しますか？', body: 'Stintbookは計測を続けています。' },
   },
   saveProblems: {
     diskFull: {

@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { isDiskFull } from '../../services/database/diskFull';
+import { prepareToRecord } from '../../services/recording/access';
+import type { Destination } from '../../services/recording/destination';
+import type { SavedRecording } from '../../services/recording/sessionRows';
+
+export function useStart(): { isStarting: boolean; start(destination: Destination): void } {
+  const { device, recorder } = useServices();
+  const strings = useStrings();
+  const [isStarting, setIsStarting] = useState(false);
+
+  async function start(destination: Destination): Promise<void> {
+    setIsStarting(true);
+    try {
+      if (!(await prepareToRecord(device, strings))) return;
+      await recorder.start(destination);
+      device.system.buzz();
+    } catch (error) {
+      const { title, message } = strings.recording.startFailed;
+      device.dialogs.alert(title, isDiskFull(error) ? strings.common.errors.diskFull : message);
+    } finally {
+      setIsStarting(false);
+    }
+  }
+
+  return { isStarting, start };
+}
+
+/** Stopping leads to the session, so `isStopping` stays true unless it fails. */
+export function useStop(): { isStopping: boolean; stop(): void } {
+  const { device, recorder } = useServices();
+  const { common, recording } = useStrings();
+  const router = useRouter();
+  const [isStopping, setIsStopping] = useState(false);
+
+  function leaveFor(saved: SavedRecording | null): void {
+    if (!saved) {
+      router.back();
+      device.dialogs.alert(recording.nothingRecorded.title, recording.nothingRecorded.message);
+      return;
+    }
+    const params = { sessionId: saved.sessionId };
+    router.replace({ pathname: '/session/[sessionId]', params });
+    if (saved.isLineProvisional) router.push({ pathname: '/edit/line', params });
+  }
+
+  function explain(error: unknown): void {
+    const { saveFailed, diskFull } = common.errors;
+    setIsStopping(false);
+    device.dialogs.alert(saveFailed, isDiskFull(error) ? diskFull : recording.stopFailed);
+  }
+
+  return {
+    isStopping,
+    stop() {
+      setIsStopping(true);
+      device.system.buzz();
+      recorder.stop().then(leaveFor, explain);
+    },
+  };
+}

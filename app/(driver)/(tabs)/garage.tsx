@@ -1,1 +1,1 @@
-export { NotFound as default } from '../../../src/components/ui';
+export { GarageScreen as default } from '../../../src/screens/garage/GarageScreen';

@@ -1,3 +1,4 @@
+import { isSameName } from '../names';
 import type { PressureUnit } from '../units';
 import { formatChange, formatSetting } from './figures';
 import { settingsOf, type Axle, type Corner, type Setting, type Sheet } from './sheet';
@@ -13,24 +14,23 @@ export interface FieldDiff<Name = string> {
 }
 
 export interface SheetDiff {
-  settings: { setting: Setting; fields: FieldDiff<Corner | Axle>[] }[];
+  settings: FieldDiff<{ setting: Setting; place: Corner | Axle }>[];
   wing: FieldDiff | null;
   extras: FieldDiff[];
-  changeCount: number;
 }
 
 type Places = Partial<Record<Corner | Axle, number | null>>;
 
-function isFilledIn({ from, to }: FieldDiff): boolean {
+function isFilledIn({ from, to }: FieldDiff<unknown>): boolean {
   return from !== null || to !== null;
 }
 
-function diffPlaces(fromPlaces: Places, toPlaces: Places): FieldDiff<Corner | Axle>[] {
-  return (Object.keys(fromPlaces) as (Corner | Axle)[]).map((name) => {
-    const from = fromPlaces[name] ?? null;
-    const to = toPlaces[name] ?? null;
+function diffPlaces(setting: Setting, fromPlaces: Places, toPlaces: Places): SheetDiff['settings'] {
+  return (Object.keys(fromPlaces) as (Corner | Axle)[]).map((place) => {
+    const from = fromPlaces[place] ?? null;
+    const to = toPlaces[place] ?? null;
     return {
-      name,
+      name: { setting, place },
       from: from === null ? null : formatSetting(from),
       to: to === null ? null : formatSetting(to),
       isChanged: from !== to,
@@ -39,13 +39,8 @@ function diffPlaces(fromPlaces: Places, toPlaces: Places): FieldDiff<Corner | Ax
   });
 }
 
-/** Letter case and spacing aren't changes. */
-function plain(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
-}
-
 function diffText(name: string, from: string | null, to: string | null): FieldDiff {
-  const isChanged = from === null || to === null ? from !== to : plain(from) !== plain(to);
+  const isChanged = from === null || to === null ? from !== to : !isSameName(from, to);
   return { name, from, to, isChanged, change: null };
 }
 
@@ -53,7 +48,7 @@ function diffText(name: string, from: string | null, to: string | null): FieldDi
 function diffExtras(from: Sheet['extras'], to: Sheet['extras']): FieldDiff[] {
   const unpaired = new Set(from);
   const kept = to.map(({ key, value }) => {
-    const pair = [...unpaired].find((row) => plain(row.key) === plain(key));
+    const pair = [...unpaired].find((row) => isSameName(row.key, key));
     if (pair) unpaired.delete(pair);
     return diffText(key, pair?.value ?? null, value);
   });
@@ -63,20 +58,13 @@ function diffExtras(from: Sheet['extras'], to: Sheet['extras']): FieldDiff[] {
 /** Every field that either sheet fills in. */
 export function diffSheets(from: Sheet, to: Sheet, unit: PressureUnit): SheetDiff {
   const [before, after] = [settingsOf(from, unit), settingsOf(to, unit)];
-  const settings = (Object.keys(before) as Setting[])
-    .map((setting) => ({
-      setting,
-      fields: diffPlaces(before[setting], after[setting]).filter(isFilledIn),
-    }))
-    .filter(({ fields }) => fields.length > 0);
+  const settings = (Object.keys(before) as Setting[]).flatMap((setting) =>
+    diffPlaces(setting, before[setting], after[setting]),
+  );
   const wing = diffText('wing', from.wing, to.wing);
-  const extras = diffExtras(from.extras, to.extras);
-  const fields = [...settings.flatMap((group) => group.fields), wing, ...extras];
-
   return {
-    settings,
+    settings: settings.filter(isFilledIn),
     wing: isFilledIn(wing) ? wing : null,
-    extras,
-    changeCount: fields.filter((field) => field.isChanged).length,
+    extras: diffExtras(from.extras, to.extras),
   };
 }

@@ -26,6 +26,12 @@ interface Projection {
   shareLeft: number;
 }
 
+export type MeasuredPart = Consumable & Record<'startValue' | 'currentValue' | 'minValue', number>;
+
+export function isMeasured(part: Consumable): part is MeasuredPart {
+  return part.startValue !== null && part.currentValue !== null && part.minValue !== null;
+}
+
 /** When the part was last measured, or null if it never was. */
 export function measurementOf(part: Consumable): Moment | null {
   if (part.measuredOn !== null) return { date: part.measuredOn, at: part.measuredAt };
@@ -52,20 +58,19 @@ function drivenAtMeasurementMs(part: Consumable, driving: Driving, install: Boun
   return leastMs - install.mostMs < LEAST_DATA_MS ? mostMs : leastMs;
 }
 
-function ratePerHourOf({ startValue, currentValue }: Consumable, overMs: number): number | null {
-  if (startValue === null || currentValue === null || overMs < LEAST_DATA_MS) return null;
-  const rate = (startValue - currentValue) / (overMs / HOUR_MS);
+function ratePerHourOf(part: Consumable, overMs: number): number | null {
+  if (!isMeasured(part) || overMs < LEAST_DATA_MS) return null;
+  const rate = (part.startValue - part.currentValue) / (overMs / HOUR_MS);
   return rate > 0 ? rate : null;
 }
 
 function byMeasurement(
-  { startValue, currentValue, minValue }: Consumable,
+  part: Consumable,
   ratePerHour: number | null,
   hoursSinceMeasured: number,
 ): Projection {
-  if (startValue === null || currentValue === null || minValue === null) {
-    return { hoursLeft: null, shareLeft: 1 };
-  }
+  if (!isMeasured(part)) return { hoursLeft: null, shareLeft: 1 };
+  const { startValue, currentValue, minValue } = part;
   if (currentValue <= minValue) return { hoursLeft: 0, shareLeft: 0 };
   const usable = currentValue - minValue - (ratePerHour ?? 0) * hoursSinceMeasured;
   return {

@@ -1,14 +1,17 @@
 import type { Car, Mod } from '../../domain/rows';
+import type { SheetEvent } from '../../domain/setups/sheet';
 import { HOUR_MS } from '../../domain/wear/driving';
-import type { CarSummary } from '../../domain/wear/parts';
+import type { CarSummary, PastPart } from '../../domain/wear/parts';
 import type { Transaction } from '../database/database';
 import { deletionTime, editRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { addCar, listCars, type GarageCar } from '../logbook/cars';
 import { editDriver, loadDriver } from '../logbook/driver';
+import { listSheetEvents } from '../setups/sheets';
 import { loadDriving } from './driving';
-import { deleteMod, listMods } from './mods';
-import { listFittedParts } from './parts';
+import { findKept } from './kept';
+import { deleteMod, listMods, saveMod, type ModFields } from './mods';
+import { listFittedParts, listPastParts } from './parts';
 
 async function summarise(reader: Reader, car: GarageCar): Promise<CarSummary> {
   const { totalMs, eventCount } = await loadDriving(reader, car.id, []);
@@ -21,9 +24,22 @@ export async function loadGarage(reader: Reader): Promise<CarSummary[]> {
   return Promise.all(cars.map((car) => summarise(reader, car)));
 }
 
-export async function loadCarSummary(reader: Reader, carId: string): Promise<CarSummary | null> {
+export interface CarPage {
+  car: CarSummary;
+  pastParts: PastPart[];
+  sheetEvents: SheetEvent[];
+  mods: Mod[];
+}
+
+export async function loadCarPage(reader: Reader, carId: string): Promise<CarPage | null> {
   const car = (await listCars(reader)).find(({ id }) => id === carId);
-  return car ? summarise(reader, car) : null;
+  if (!car) return null;
+  return {
+    car: await summarise(reader, car),
+    pastParts: await listPastParts(reader, carId),
+    sheetEvents: await listSheetEvents(reader, carId),
+    mods: await listMods(reader, carId),
+  };
 }
 
 export function makeDefaultCar(tx: Transaction, carId: string): Promise<void> {
@@ -31,15 +47,11 @@ export function makeDefaultCar(tx: Transaction, carId: string): Promise<void> {
 }
 
 export type CarFields = Pick<Car, 'make' | 'model' | 'year' | 'nickname'>;
-export type ModFields = Pick<Mod, 'name' | 'installedOn' | 'notes'> & { modId: string | null };
 export type CarWithMods = Car & { mods: Mod[] };
 
-export function saveMod(
-  tx: Transaction,
-  carId: string,
-  { modId, ...mod }: ModFields,
-): Promise<void> {
-  return saveRows(tx, 'mods', [{ ...mod, carId, id: modId ?? tx.newId() }]);
+export async function loadCarWithMods(reader: Reader, carId: string): Promise<CarWithMods | null> {
+  const car = await findKept(reader, 'cars', carId);
+  return car && { ...car, mods: await listMods(reader, carId) };
 }
 
 function isUnchanged(fields: ModFields, mod: Mod): boolean {

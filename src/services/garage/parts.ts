@@ -1,6 +1,7 @@
 import type { NotNull } from 'kysely';
 import type { Car, Consumable } from '../../domain/rows';
-import { byUrgency, type FittedPart, type PastPart } from '../../domain/wear/parts';
+import { HOUR_MS } from '../../domain/wear/driving';
+import { byUrgency, doSameJob, type FittedPart, type PastPart } from '../../domain/wear/parts';
 import { hoursLasted, isDue, wearOf } from '../../domain/wear/wear';
 import type { Reader } from '../database/schema';
 import { listCars } from '../logbook/cars';
@@ -61,14 +62,6 @@ export interface PartPage {
   past: PastPart[];
 }
 
-function doSameJob(a: Consumable, b: Consumable): boolean {
-  return (
-    a.type === b.type &&
-    a.axle === b.axle &&
-    (a.type === 'pads' || a.type === 'tires' || a.label === b.label)
-  );
-}
-
 export async function loadPartPage(reader: Reader, partId: string): Promise<PartPage | null> {
   const part = await findKept(reader, 'consumables', partId);
   const car = part && (await findKept(reader, 'cars', part.carId));
@@ -78,4 +71,22 @@ export async function loadPartPage(reader: Reader, partId: string): Promise<Part
   const replaced = allPast.find((other) => other.part.id === partId);
   const shown = replaced ?? { part, wear: wearOf(part, await loadDriving(reader, car.id, [part])) };
   return { car, shown, past };
+}
+
+export interface PartToEdit {
+  carId: string;
+  /** The part to edit or replace. Null when adding one. */
+  part: Consumable | null;
+  carHours: number;
+}
+
+export async function loadPartToEdit(
+  reader: Reader,
+  ids: { carId?: string; partId?: string },
+): Promise<PartToEdit | null> {
+  const part = ids.partId ? await findKept(reader, 'consumables', ids.partId) : null;
+  const carId = ids.partId ? part?.carId : ids.carId;
+  if (!carId || !(await findKept(reader, 'cars', carId))) return null;
+  const { totalMs } = await loadDriving(reader, carId, []);
+  return { carId, part, carHours: totalMs / HOUR_MS };
 }

@@ -1,0 +1,1 @@
+export { CarScreen as default } from '../../../src/screens/garage/CarScreen';

@@ -1,0 +1,1 @@
+export { CompareSetupsScreen as default } from '../../src/screens/setups/CompareSetupsScreen';

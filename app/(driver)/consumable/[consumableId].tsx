@@ -1,0 +1,1 @@
+export { ConsumableScreen as default } from '../../../src/screens/garage/ConsumableScreen';

@@ -1,0 +1,1 @@
+export { CarEditorScreen as default } from '../../../src/screens/garage/CarEditorScreen';

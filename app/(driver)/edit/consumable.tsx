@@ -1,0 +1,1 @@
+export { ConsumableEditorScreen as default } from '../../../src/screens/garage/ConsumableEditorScreen';

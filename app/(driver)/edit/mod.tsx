@@ -1,0 +1,1 @@
+export { ModEditorScreen as default } from '../../../src/screens/garage/ModEditorScreen';

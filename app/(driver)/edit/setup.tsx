@@ -1,0 +1,1 @@
+export { SetupEditorScreen as default } from '../../../src/screens/setups/SetupEditorScreen';

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../contexts/LanguageContext';
+import type { FittedPart } from '../../domain/wear/parts';
+import { Card, Text } from '../ui';
+import { NamedWearBar } from './WearBar';
+import { drivenHours, joinFacts, partBrand } from './wearWords';
+
+export function PartCard({ part, wear, onPress }: FittedPart & { onPress(): void }): ReactElement {
+  const strings = useStrings();
+  const used = strings.garage.wear.usedFor(drivenHours(strings, wear.hoursUsed));
+  return (
+    <Card onPress={onPress}>
+      <NamedWearBar variant="strong" part={part} wear={wear} />
+      <Text variant="detail" color="inkSoft">
+        {joinFacts(partBrand(part), used)}
+      </Text>
+    </Card>
+  );
+}

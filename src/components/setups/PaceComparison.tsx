@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../contexts/LanguageContext';
+import { formatGap } from '../../domain/lapTime';
+import { mismatchesOf } from '../../domain/setups/rivals';
+import type { ComparedEvent } from '../../domain/setups/sheet';
+import { Pair } from '../garage/Pair';
+import { joinFacts } from '../garage/wearWords';
+import { Banner, Button, Card, Column, Text } from '../ui';
+import { LapStat } from './LapStat';
+
+interface PaceComparisonProps {
+  from: ComparedEvent;
+  to: ComparedEvent;
+  onOpenLaps(eventId: string): void;
+}
+
+function EventFacts({ place, carName, conditions }: ComparedEvent): ReactElement {
+  const { common, setups } = useStrings();
+  const weather = conditions.map((each) => common.conditions[each]);
+  return (
+    <Column gap="none">
+      <Text variant="label" numberOfLines={3}>
+        {place}
+      </Text>
+      <Text variant="detail" color="inkSoft" numberOfLines={3}>
+        {joinFacts(carName ?? setups.compare.noCar, ...weather)}
+      </Text>
+    </Column>
+  );
+}
+
+function Gap({ fromMs, toMs }: Record<'fromMs' | 'toMs', number | null>): ReactElement | null {
+  if (fromMs === null || toMs === null || fromMs === toMs) return null;
+  return (
+    <Text variant="figureSmall" color={toMs < fromMs ? 'faster' : 'slower'}>
+      {formatGap(toMs - fromMs)}
+    </Text>
+  );
+}
+
+/** Two events' laps side by side, and whatever else than the setup sets them apart. */
+export function PaceComparison({ from, to, onOpenLaps }: PaceComparisonProps): ReactElement {
+  const { common, setups } = useStrings();
+  const mismatches = mismatchesOf(from, to);
+
+  const times = (figure: 'bestLapMs' | 'averageLapMs', label: string): ReactElement => (
+    <Pair>
+      <LapStat label={label} timeMs={from[figure]} isAverage={figure === 'averageLapMs'} />
+      <Column gap="none">
+        <LapStat label={label} timeMs={to[figure]} isAverage={figure === 'averageLapMs'} />
+        {!mismatches.includes('layouts') && <Gap fromMs={from[figure]} toMs={to[figure]} />}
+      </Column>
+    </Pair>
+  );
+  const lapsButton = ({ eventId, lapCount }: ComparedEvent): ReactElement => (
+    <Button
+      variant="secondary"
+      size="small"
+      label={common.lapCount(lapCount)}
+      onPress={() => onOpenLaps(eventId)}
+    />
+  );
+
+  return (
+    <>
+      <Card>
+        <Pair>
+          <EventFacts {...from} />
+          <EventFacts {...to} />
+        </Pair>
+        {times('bestLapMs', common.bestLap)}
+        {times('averageLapMs', setups.compare.average)}
+        <Pair>
+          {lapsButton(from)}
+          {lapsButton(to)}
+        </Pair>
+      </Card>
+      {mismatches.map((mismatch) => (
+        <Banner
+          key={mismatch}
+          tone="caution"
+          title={setups.compare.mismatches[mismatch]}
+          message={setups.compare.mismatchEffects[mismatch]}
+        />
+      ))}
+    </>
+  );
+}

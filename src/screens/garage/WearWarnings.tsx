@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import {
+  joinFacts,
+  partBrand,
+  partName,
+  WEAR_COLORS,
+  wearState,
+} from '../../components/garage/wearWords';
+import { ListRow, RowGroup } from '../../components/ui';
+import { useStrings } from '../../contexts/LanguageContext';
+import { carName } from '../../domain/names';
+import { useLogbookQuery } from '../../hooks/useLogbookQuery';
+import { listDueParts } from '../../services/garage/parts';
+
+/** The parts with under an hour left, on one car or on all. With none, it takes no room. */
+export function WearWarnings({ carId }: { carId?: string }): ReactElement | null {
+  const strings = useStrings();
+  const router = useRouter();
+  const due = useLogbookQuery(['dueParts', carId], (reader) => listDueParts(reader, carId)).data;
+  if (!due?.length) return null;
+  const words = strings.garage.wear;
+
+  return (
+    <RowGroup>
+      {due.map(({ car, part, wear }) => (
+        <ListRow
+          key={part.id}
+          icon={wear.status === 'low' ? 'warning' : 'alert-circle'}
+          color={WEAR_COLORS[wear.status]}
+          title={words.warning(partName(strings, part), wearState(strings, wear))}
+          detail={joinFacts(carName(car), partBrand(part))}
+          onPress={() => router.push(`/consumable/${part.id}`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

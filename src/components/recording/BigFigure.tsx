@@ -5,7 +5,7 @@ import { Text } from '../ui';
 
 // Space Mono's measures, as shares of the font size.
 const CHARACTER_WIDTH = 0.612;
-const LETTER_SPACING = -0.06;
+const LETTER_SPACING = -0.03;
 const LINE_HEIGHT = 1.15;
 const SPARE_CHARACTERS = 0.25;
 

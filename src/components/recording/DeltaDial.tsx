@@ -10,6 +10,8 @@ import { Dial } from './Dial';
 const FULL_BAR_MS = 2000;
 /** A smaller delta is within GPS noise, and would flash between green and red. */
 const LEVEL_MS = 50;
+/** A car this far behind is in the pits or cooling down, and has no use for a delta. */
+const ABANDONED_LAP_MS = 60_000;
 
 function fillOf(deltaMs: number): ColorName | undefined {
   if (Math.abs(deltaMs) < LEVEL_MS) return undefined;
@@ -32,16 +34,17 @@ function DeltaBar({ deltaMs, color }: { deltaMs: number; color: ColorName }): Re
 
 export function DeltaDial({ deltaMs }: { deltaMs: number | null }): ReactElement {
   const { common, recording } = useStrings();
-  const fill = fillOf(deltaMs ?? 0);
+  const isShown = deltaMs !== null && deltaMs < ABANDONED_LAP_MS;
+  const fill = isShown ? fillOf(deltaMs) : undefined;
   const color = fill ? 'canvas' : 'ink';
   return (
     <Dial label={recording.delta} fill={fill}>
-      {deltaMs === null ? (
-        <BigFigure text={common.none} characters={5} color="inkSoft" />
-      ) : (
+      {isShown ? (
         <BigFigure text={formatGap(deltaMs, 2)} characters={5} color={color} />
+      ) : (
+        <BigFigure text={common.none} characters={5} color="inkSoft" />
       )}
-      <DeltaBar deltaMs={deltaMs ?? 0} color={color} />
+      <DeltaBar deltaMs={isShown ? deltaMs : 0} color={color} />
     </Dial>
   );
 }

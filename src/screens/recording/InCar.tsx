@@ -52,7 +52,7 @@ export function InCar({ live, isStopping, onStop }: InCarProps): ReactElement {
         <LapCountDial lapNumber={live.lapNumber} />
       ) : (
         <LapDials
-          live={live}
+          live={signal.quality === 'lost' ? { ...live, deltaMs: null } : live}
           clock={<LapClock startSteadyMs={live.lapStartSteadyMs} />}
           isLandscape={isLandscape}
         />

@@ -32,7 +32,7 @@ async function pickDocuments({ multiple }: { multiple: boolean }): Promise<Picke
   return Promise.all((assets ?? []).map(moveOutOfInbox));
 }
 
-/** Only this picker takes a grant from Android that lasts, so that a video plays after a restart. */
+/** Only this picker takes a lasting grant from Android, so that a video plays after a restart. */
 async function pickInPlace(): Promise<PickedFile[]> {
   const { result } = await File.pickFileAsync({ mimeTypes: [ANY_TYPE], multipleFiles: true });
   return (result ?? []).map(({ uri, name }) => ({ uri, name }));

@@ -1,24 +1,32 @@
 import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { SignInOutcome } from '../../services/account/account';
+import { useIsOffline } from '../useIsOnline';
+import { useAccount } from './useAccount';
+import { useEraseOldLogbook } from './useEraseOldLogbook';
 
 interface SignIn {
   isBusy: boolean;
-  problem: Exclude<SignInOutcome, 'signedIn'> | null;
+  problem: Exclude<SignInOutcome, 'signedIn'> | 'expired' | null;
   start(): Promise<void>;
 }
 
 export function useSignIn(): SignIn {
   const { account } = useServices();
+  const { hasExpired } = useAccount();
+  const isOffline = useIsOffline();
+  const offerToEraseOldLogbook = useEraseOldLogbook();
   const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState<SignIn['problem']>(null);
+  const [problem, setProblem] = useState<SignIn['problem']>(hasExpired ? 'expired' : null);
 
   async function start(): Promise<void> {
     setIsBusy(true);
+    setProblem(null);
     const outcome = await account.signIn();
-    setProblem(outcome === 'signedIn' ? null : outcome);
     setIsBusy(false);
+    if (outcome !== 'signedIn') return setProblem(outcome);
+    if (account.store.getState().hasOldLogbook) await offerToEraseOldLogbook();
   }
 
-  return { isBusy, problem, start };
+  return { isBusy, problem: isOffline ? 'offline' : problem, start };
 }

@@ -3,7 +3,7 @@ import type { Device } from '../../device/Device';
 import type { SignInReply } from '../../domain/wire';
 import type { Database } from '../database/database';
 import type { Databases } from '../database/databases';
-import { isRecording } from './isRecording';
+import { findRunningSession } from '../recording/sessionRows';
 import { createLogbookFiles, type AccountUser } from './logbookFiles';
 import type { DriverServer, Server } from './server';
 import { isServerError, ServerError } from './serverError';
@@ -96,7 +96,7 @@ export function createAccount(
     const { driver, isSignedIn } = store.getState();
     if (!isSignedIn || driver?.user.id !== userId) return;
     const hasSignedInAgain = (await tokens.find(userId)) !== refusedToken;
-    if (hasSignedInAgain || (await isRecording(driver.database))) return;
+    if (hasSignedInAgain || (await findRunningSession(driver.database))) return;
     await leave({ hasExpired: true });
   }
 

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useDatabase, useServices } from '../../contexts/ServicesContext';
+import type { Question } from '../../device/Device';
+import { isServerError, ServerError } from '../../services/account/serverError';
+import { findRunningSession } from '../../services/recording/sessionRows';
+import { summariseQueue } from '../../services/sync/queue';
+
+interface Leaving {
+  signOut(): void;
+  deleteAccount(): void;
+  isDeleting: boolean;
+}
+
+/** Signing out and deleting the account. Each asks first, and neither may cut a recording short. */
+export function useLeaving(): Leaving {
+  const { account, device } = useServices();
+  const { alert, confirm } = device.dialogs;
+  const database = useDatabase();
+  const { account: strings, common } = useStrings();
+
+  async function mayLeave(question: Omit<Question, 'cancelLabel'>): Promise<boolean> {
+    if (await findRunningSession(database)) {
+      alert(strings.stopRecordingFirst.title, strings.stopRecordingFirst.message);
+      return false;
+    }
+    return confirm({ ...question, cancelLabel: common.cancel });
+  }
+
+  const signOut = useMutation({
+    async mutationFn() {
+      const { total } = await summariseQueue(database);
+      const isConfirmed = await mayLeave({
+        title: strings.signOutTitle,
+        message: total > 0 ? strings.signOutUnsent(total) : strings.signOutMessage,
+        confirmLabel: strings.signOut,
+        isDestructive: false,
+      });
+      if (isConfirmed) await account.signOut();
+    },
+    onError: () => alert(strings.signOutFailed, strings.tryAgainLater),
+  });
+
+  const deletion = useMutation({
+    async mutationFn() {
+      const isConfirmed = await mayLeave({ ...strings.deleteQuestion, isDestructive: true });
+      if (isConfirmed) await account.deleteAccount();
+    },
+    onError(error) {
+      if (isServerError(error, 'signedOut')) {
+        return alert(strings.nothingDeleted, strings.deleteNeedsSignIn);
+      }
+      if (error instanceof ServerError) {
+        return alert(strings.nothingDeleted, strings.deleteNeedsServer);
+      }
+      alert(strings.deleteUnfinished, strings.deleteUnfinishedMessage);
+    },
+  });
+
+  return {
+    signOut: signOut.mutate,
+    deleteAccount: deletion.mutate,
+    isDeleting: deletion.isPending,
+  };
+}

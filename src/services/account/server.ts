@@ -29,7 +29,7 @@ export interface DriverServer {
   push(body: { json: string; bytes: number }, signal: AbortSignal): Promise<PushReply>;
   pull(since: number, signal: AbortSignal): Promise<PullReply>;
   loadShare(): Promise<ShareReply>;
-  saveShare(share: ShareRequest): Promise<ShareReply>;
+  saveShare(share: ShareRequest): Promise<ShareReply | 'slugInUse'>;
   revokeToken(): Promise<void>;
   deleteAccount(): Promise<void>;
 }
@@ -61,7 +61,11 @@ function driverRoutes(http: AxiosInstance): DriverServer {
       return pullReply.parse(data);
     },
     loadShare: async () => shareReply.parse((await http.get('/share')).data),
-    saveShare: async (share) => shareReply.parse((await http.put('/share/slug', share)).data),
+    async saveShare(share) {
+      const validateStatus = (status: number): boolean => status === 200 || status === 409;
+      const { status, data } = await http.put('/share/slug', share, { validateStatus });
+      return status === 409 ? 'slugInUse' : shareReply.parse(data);
+    },
     revokeToken: async () => void (await http.delete('/auth/token')),
     deleteAccount: async () => void (await http.delete('/account')),
   };

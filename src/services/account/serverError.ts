@@ -7,7 +7,6 @@ export class ServerError extends Error {
   constructor(
     readonly problem: ServerProblem,
     message: string = problem,
-    readonly status: number | null = null,
   ) {
     super(message);
   }
@@ -25,5 +24,5 @@ function problemOf(status: number): ServerProblem {
 export function asServerError({ response, message }: AxiosError<{ error?: string }>): ServerError {
   if (!response) return new ServerError('unreachable', message);
   const { status, data } = response;
-  return new ServerError(problemOf(status), data?.error ?? message, status);
+  return new ServerError(problemOf(status), data?.error ?? message);
 }

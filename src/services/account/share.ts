@@ -4,13 +4,19 @@ import type { ShareReply, ShareRequest } from '../../domain/wire';
 import type { Database } from '../database/database';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
 import type { Reader } from '../database/schema';
+import { editDriver, loadDriver } from '../logbook/driver';
+import type { Sync } from '../sync/sync';
 import type { Account } from './account';
+import { ServerError } from './serverError';
 
 const SHARE_KEY = 'share';
 const NOT_SHARED: ShareReply = { slug: null, isPublic: false, url: null };
 
+export type ShareSettings = ShareReply & { displayName: string };
+export type WantedShare = ShareRequest & { displayName: string };
+
 /** The link as the server last gave it, so that it can be copied without a signal. */
-export async function lastKnownShare(reader: Reader): Promise<ShareReply> {
+async function lastKnownShare(reader: Reader): Promise<ShareReply> {
   return (await readLocalValue<ShareReply>(reader, SHARE_KEY)) ?? NOT_SHARED;
 }
 
@@ -26,13 +32,38 @@ export async function refreshShare(account: Account, database: Database): Promis
   return share;
 }
 
-export async function saveShare(
-  account: Account,
+export async function loadShareSettings(reader: Reader): Promise<ShareSettings> {
+  const { displayName } = await loadDriver(reader);
+  return { ...(await lastKnownShare(reader)), displayName };
+}
+
+/** Until the display name is there, the page would show the one before it, or the Google name. */
+async function sendDisplayName(sync: Sync): Promise<void> {
+  await sync.syncNow();
+  const { waiting } = sync.store.getState().queue;
+  if (waiting.some(({ table }) => table === 'users')) throw new ServerError('unreachable');
+}
+
+/** A new display name alone is saved without a signal. The link and the switch need the server. */
+export async function saveShareSettings(
+  { account, sync }: { account: Account; sync: Sync },
   database: Database,
-  wanted: ShareRequest,
-): Promise<void> {
-  const share = await account.callServer(database.userId, (server) => server.saveShare(wanted));
+  { displayName, slug, isPublic }: WantedShare,
+): Promise<'saved' | 'slugNeeded' | 'slugInUse'> {
+  const before = await loadShareSettings(database);
+  if (slug === '' && (isPublic || before.slug !== null)) return 'slugNeeded';
+  if (displayName !== before.displayName) {
+    await database.write((tx) => editDriver(tx, { displayName }));
+  }
+  if (slug === (before.slug ?? '') && isPublic === before.isPublic) return 'saved';
+
+  if (isPublic) await sendDisplayName(sync);
+  const share = await account.callServer(database.userId, (server) =>
+    server.saveShare({ slug, isPublic }),
+  );
+  if (share === 'slugInUse') return share;
   await remember(database, share);
+  return 'saved';
 }
 
 /** The figures of the public page, from this phone's logbook. */

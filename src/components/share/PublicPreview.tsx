@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLanguage, useStrings } from '../../contexts/LanguageContext';
+import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { placeName } from '../../domain/names';
+import type { Season } from '../../domain/progress';
+import type { PublicLayout, PublicStats } from '../../domain/publicStats';
+import { BEST_COUNT } from '../../domain/stats';
+import { space } from '../../theme';
+import { Card, Column, Divider, Row, Stat, Text } from '../ui';
+
+const TOTALS = ['tracks', 'events', 'laps', 'seasons'] as const;
+
+function SeasonRow({ season }: { season: Season }): ReactElement {
+  const { share } = useStrings();
+  const { year, events, gain, bestLapMs } = season;
+  return (
+    <Row accessible>
+      <Text variant="label">{year}</Text>
+      <Column grows>
+        <Text variant="detail" color="inkSoft">
+          {share.eventCount(events.length)}
+        </Text>
+      </Column>
+      {gain && (
+        <Text variant="figureSmall" color={gain.gapMs < 0 ? 'faster' : 'slower'}>
+          {formatGap(gain.gapMs)}
+        </Text>
+      )}
+      <Text variant="figureSmall">{formatLapTime(bestLapMs)}</Text>
+    </Row>
+  );
+}
+
+function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
+  const { share, common } = useStrings();
+  const { best, bestAverageMs, consistencyPercent } = layout;
+  return (
+    <Card>
+      <Text variant="lead">{placeName(layout.trackName, layout.layoutName)}</Text>
+      <Stat
+        size="large"
+        color="brandInk"
+        value={formatLapTime(best.bestLapMs)}
+        label={`${common.bestLap} · ${common.date(best.date)}`}
+      />
+      <Row wraps>
+        <Stat
+          value={bestAverageMs === null ? common.none : formatLapTime(bestAverageMs)}
+          label={share.bestAverage(BEST_COUNT.initial)}
+        />
+        <Stat
+          value={consistencyPercent === null ? common.none : `${consistencyPercent.toFixed(1)}%`}
+          label={share.consistency}
+        />
+      </Row>
+      <Divider />
+      {layout.seasons.map((season) => <SeasonRow key={season.year} season={season} />).reverse()}
+    </Card>
+  );
+}
+
+interface PublicPreviewProps {
+  displayName: string;
+  stats: PublicStats;
+}
+
+export function PublicPreview({ displayName, stats }: PublicPreviewProps): ReactElement {
+  const { share } = useStrings();
+  const language = useLanguage();
+  const hasLaps = stats.layouts.length > 0;
+  return (
+    <>
+      <Card style={styles.head}>
+        <Column gap="none">
+          <Text variant="title">{displayName || share.unnamedDriver}</Text>
+          <Text color="inkSoft">{hasLaps ? share.lead : share.noLaps}</Text>
+        </Column>
+        {hasLaps && (
+          <Row wraps>
+            {TOTALS.map((total) => (
+              <Stat
+                key={total}
+                value={stats.totals[total].toLocaleString(language)}
+                label={share.totals[total]}
+              />
+            ))}
+          </Row>
+        )}
+      </Card>
+      {stats.layouts.map((layout) => (
+        <LayoutCard key={layout.best.layoutId} layout={layout} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.base },
+});

@@ -1,1 +1,1 @@
-export { NotFound as default } from '../../../src/components/ui';
+export { SettingsScreen as default } from '../../../src/screens/settings/SettingsScreen';

@@ -1,1 +1,25 @@
-export const settings = {};
+export const settings = {
+  unnamedDriver: 'Driver',
+  publicPage: 'Public page',
+  publicPageDetail: 'Share your best laps with a link',
+
+  units: 'Units',
+  speed: 'Speed',
+  pressure: 'Pressure',
+
+  display: 'Display',
+  theme: 'Theme',
+  themes: { system: 'Auto', dark: 'Dark', light: 'Light' },
+  language: 'Language',
+  languages: { system: 'Auto', en: 'English', ja: '日本語' },
+
+  recording: 'Recording',
+
+  yourData: 'Your data',
+  exportAll: 'Export all data',
+  exportAllDetail: 'Save a backup, or restore one',
+  importHistory: 'Import past track days',
+  importHistoryDetail: 'From a spreadsheet',
+
+  about: 'About Stintbook',
+};

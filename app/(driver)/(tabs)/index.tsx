@@ -1,1 +1,1 @@
-export { NotFound as default } from '../../../src/components/ui';
+export { HomeScreen as default } from '../../../src/screens/logbook/HomeScreen';

@@ -1,6 +1,7 @@
 import type { Device } from '../../device/Device';
 import type { GpsFix } from '../../device/recording';
 import type { GeoPoint } from '../../domain/geo';
+import { askForLocation, blockerOf } from '../recording/access';
 
 /** Half the width of a timing line, so that a car still crosses a line set this far off. */
 export const LINE_ACCURACY_M = 25;
@@ -13,9 +14,8 @@ export async function currentPosition(
   { gps, clock }: Pick<Device, 'gps' | 'clock'>,
   worstAccuracyM: number,
 ): Promise<GeoPoint | PositionProblem> {
-  await gps.askWhileInUse();
-  const { permission, isPrecise, areServicesOn } = await gps.access();
-  if (permission === 'denied' || !isPrecise || !areServicesOn) return 'notAllowed';
+  await askForLocation(gps);
+  if (blockerOf(await gps.access())) return 'notAllowed';
 
   let onFix: (fix: GpsFix) => void;
   const position = new Promise<GeoPoint | PositionProblem>((resolve) => {

@@ -1,0 +1,1 @@
+export { TypedLapsScreen as default } from '../../../src/screens/logbook/TypedLapsScreen';

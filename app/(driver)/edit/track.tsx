@@ -1,0 +1,1 @@
+export { TrackEditorScreen as default } from '../../../src/screens/logbook/TrackEditorScreen';

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import { formatLapTime } from '../../domain/lapTime';
+import type { TrackSummary } from '../../domain/summaries';
+import { lineOf } from '../../domain/timingLine';
+import { space } from '../../theme';
+import { IconButton, ListRow, Row, RowGroup, Text } from '../ui';
+
+interface TrackCardProps {
+  track: TrackSummary;
+  onOpenLayout(layoutId: string): void;
+  onAddLayout(): void;
+}
+
+export function TrackCard({ track, onOpenLayout, onAddLayout }: TrackCardProps): ReactElement {
+  const { tracks } = useStrings().logbook;
+  return (
+    <RowGroup>
+      <Row style={styles.header}>
+        <Text role="heading" variant="lead" numberOfLines={2} style={styles.name}>
+          {track.name}
+        </Text>
+        <IconButton
+          icon="add"
+          color="inkSoft"
+          label={tracks.addLayoutTo(track.name)}
+          onPress={onAddLayout}
+        />
+      </Row>
+      {track.layouts.map((layout) => (
+        <ListRow
+          key={layout.id}
+          title={layout.name || tracks.unnamedLayout}
+          detail={
+            tracks.eventCount(layout.eventCount) + (lineOf(layout) ? '' : ` · ${tracks.noLine}`)
+          }
+          onPress={() => onOpenLayout(layout.id)}
+        >
+          {layout.bestLapMs !== null && (
+            <Text variant="figure" color="brandInk">
+              {formatLapTime(layout.bestLapMs)}
+            </Text>
+          )}
+        </ListRow>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.base, paddingVertical: space.hair },
+  name: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { givenEvent, givenSession } from '../../../test/logbook';
+import { openApp } from '../../../test/openApp';
+import { offlinePhone } from '../../../test/testPhone';
+
+it('check 1: a new driver sees the empty state', async () => {
+  await openApp(await offlinePhone());
+
+  expect(await screen.findByText('Log your first track day')).toBeOnTheScreen();
+});
+
+it('leads from the empty state to a new event', async () => {
+  await openApp(await offlinePhone());
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Add a track day' }));
+
+  expect(await screen.findByLabelText('Organiser')).toBeOnTheScreen();
+});
+
+it('shows an event with its best lap after a restart without signal', async () => {
+  const phone = await offlinePhone();
+  await givenSession(phone.database, await givenEvent(phone.database), [116, 114.619]);
+
+  await openApp(await phone.restart());
+
+  expect(
+    await screen.findByRole('button', { name: /Test Ring.*1:54\.619.*Personal best/ }),
+  ).toBeOnTheScreen();
+});

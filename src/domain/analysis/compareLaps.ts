@@ -7,7 +7,7 @@ import { pathOf } from './lapPath';
 import { type MatchedLap, matchLap } from './matchLap';
 import { fixesAround, type TracedLap } from './tracedLap';
 
-const FINE_RATE_HZ = 5;
+export const FINE_RATE_HZ = 5;
 
 /** A lap on a comparison's distance axis: point `i` of every column is at `i * stepM`. */
 export interface AlignedLap extends LapSpan {

@@ -7,8 +7,11 @@ import { findCorners } from './corners';
 import type { TracedLap } from './tracedLap';
 
 const losing = (lossMs: number, corner: number) => ({ lap: 1, corner, lossMs });
-const lossesOf = (lap: TracedLap, reference = flyingLap()) =>
-  costliestCorners(compareLaps([reference, lap]), 1);
+
+function lossesOf(lap: TracedLap, reference = flyingLap()) {
+  const comparison = compareLaps([reference, lap]);
+  return costliestCorners(comparison, findCorners(comparison), 1);
+}
 
 describe.each(CIRCUITS)('at $name', (circuit) => {
   it.each([1, 25])('finds every corner at %i Hz', (rateHz) => {

@@ -1,6 +1,6 @@
 import { indexAtOrBefore, indexOfLowest } from '../traces/columns';
 import { type AlignedLap, type Comparison, hasFineRate } from './compareLaps';
-import { type Corner, findCorners } from './corners';
+import type { Corner } from './corners';
 
 const CORNERS_LISTED = 3;
 /** Smaller differences than these are within the error of GPS. */
@@ -38,8 +38,11 @@ function apexSpeedMps({ speedMps, elapsedMs }: AlignedLap, apex: number): number
 }
 
 /** The corners, at most three, that cost a lap most against the reference, worst first. */
-export function costliestCorners(comparison: Comparison, lapIndex: number): CornerLoss[] {
-  const { laps, stepM } = comparison;
+export function costliestCorners(
+  { laps, stepM }: Comparison,
+  corners: readonly Corner[],
+  lapIndex: number,
+): CornerLoss[] {
   const [reference, lap] = [laps[0]!, laps[lapIndex]];
   if (!lap?.isMatched) return [];
   const isFine = hasFineRate(reference) && hasFineRate(lap);
@@ -74,7 +77,7 @@ export function costliestCorners(comparison: Comparison, lapIndex: number): Corn
     return lap.scatterM * Math.hypot(msPerM(startM), msPerM(endM));
   };
 
-  return findCorners(comparison)
+  return corners
     .map(lossIn)
     .filter((loss) => loss.lostMs >= Math.max(leastLossMs, doubtMs(loss.corner)))
     .sort((a, b) => b.lostMs - a.lostMs)

@@ -1,0 +1,33 @@
+import type { LapSpan } from '../laps/lap';
+import type { Lap, Session, TrackEvent } from '../rows';
+
+export const COMPARED_LAPS = { min: 2, max: 4 } as const;
+
+/** What tells one session from the others at a layout. */
+export type SessionFacts = Pick<Session, 'source' | 'startedAt' | 'conditions' | 'rateHz'> &
+  Pick<TrackEvent, 'date'>;
+
+/** A lap of the logbook whose trace is on this phone. */
+export type LoggedLap = LapSpan &
+  SessionFacts &
+  Pick<Lap, 'id' | 'sessionId' | 'number' | 'valid' | 'invalidReason'>;
+
+/** The fastest valid lap. The earlier one wins a tie. */
+export function bestLapOf<AnyLap extends Pick<Lap, 'valid' | 'timeMs'>>(
+  laps: readonly AnyLap[],
+): AnyLap | null {
+  let best: AnyLap | null = null;
+  for (const lap of laps) if (lap.valid && (!best || lap.timeMs < best.timeMs)) best = lap;
+  return best;
+}
+
+/** The laps with this one first, as the reference. If that makes too many, the last goes. */
+export function withReference(reference: LoggedLap, laps: readonly LoggedLap[]): LoggedLap[] {
+  return [reference, ...laps.filter(({ id }) => id !== reference.id)].slice(0, COMPARED_LAPS.max);
+}
+
+/** The laps with the best of them as the reference. */
+export function bestFirst(laps: readonly LoggedLap[]): readonly LoggedLap[] {
+  const best = bestLapOf(laps);
+  return best ? withReference(best, laps) : laps;
+}

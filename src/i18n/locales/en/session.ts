@@ -12,9 +12,8 @@ export const session = {
     `${count.toLocaleString('en')} valid ${count === 1 ? 'lap' : 'laps'}`,
   optimalLap: 'Optimal lap',
   sector: (number: number): string => `S${number}`,
-  bestSector: 'best',
 
-  columns: { lap: 'Lap', time: 'Time', gap: 'Gap', valid: 'Valid' },
+  valid: 'Valid',
   best: 'Best',
   lapIsValid: (lapName: string): string => `${lapName} valid`,
   markedInvalid: 'Marked invalid',
@@ -33,7 +32,6 @@ export const session = {
     elapsed: 'Time',
   },
   graph: (channel: string): string => `${channel} graph`,
-  corners: 'Corner',
   dragHint: 'Drag across a graph',
 
   video: {

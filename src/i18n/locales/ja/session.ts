@@ -13,9 +13,8 @@ export const session: typeof english = {
   validLapCount: (count) => `有効${count.toLocaleString('ja')}周`,
   optimalLap: '理論ベスト',
   sector: (number) => `S${number}`,
-  bestSector: 'ベスト',
 
-  columns: { lap: 'ラップ', time: 'タイム', gap: '差', valid: '有効' },
+  valid: '有効',
   best: 'ベスト',
   lapIsValid: (lapName) => `${lapName}を有効にする`,
   markedInvalid: '手動で無効',
@@ -34,7 +33,6 @@ export const session: typeof english = {
     elapsed: '経過',
   },
   graph: (channel) => `${channel}のグラフ`,
-  corners: 'ターン',
   dragHint: 'グラフを左右になぞって確認',
 
   video: {

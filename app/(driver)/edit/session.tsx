@@ -1,0 +1,1 @@
+export { SessionEditorScreen as default } from '../../../src/screens/session/SessionEditorScreen';

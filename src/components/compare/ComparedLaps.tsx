@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import type { AnalysedLap } from '../../domain/analysis/analyseLaps';
+import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { space } from '../../theme';
+import { verdictOf } from '../laps/lapVerdict';
+import { Column, Row, RowGroup, Text } from '../ui';
+import { LapKey } from './LapKey';
+import { whenDriven } from './sessionWords';
+
+/** The legend of a comparison. */
+export function ComparedLaps({ laps }: { laps: readonly AnalysedLap[] }): ReactElement {
+  const strings = useStrings();
+  const { common, compare } = strings;
+
+  return (
+    <RowGroup>
+      {laps.map((lap, index) => {
+        const gapMs = lap.timeMs - laps[0]!.timeMs;
+        const conditions = lap.conditions && common.conditions[lap.conditions];
+        const name = [common.lapName(lap.number), conditions, verdictOf(lap, strings)];
+        return (
+          <Row key={lap.id} accessible gap="base" style={styles.row}>
+            <LapKey lapIndex={index} />
+            <Column gap="none" grows>
+              <Text variant="label">{name.filter(Boolean).join(' · ')}</Text>
+              <Text variant="caption" color="inkSoft">
+                {whenDriven(lap, strings)}
+              </Text>
+            </Column>
+            <Column gap="none" align="flex-end">
+              <Text variant="figure">{formatLapTime(lap.timeMs)}</Text>
+              {index === 0 ? (
+                <Text variant="caption" color="inkSoft">
+                  {compare.reference}
+                </Text>
+              ) : (
+                <Text variant="figureSmall" color={gapMs < 0 ? 'faster' : 'slower'}>
+                  {formatGap(gapMs)}
+                </Text>
+              )}
+            </Column>
+          </Row>
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.base, paddingVertical: space.hair },
+});

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import type { LapAnalysis } from '../../domain/analysis/analyseLaps';
+import { hasFineRate } from '../../domain/analysis/compareLaps';
+import type { CornerLoss } from '../../domain/analysis/cornerLosses';
+import { formatGap } from '../../domain/lapTime';
+import { DISTANCE_UNITS, SPEED_UNITS, type UnitSystem } from '../../domain/units';
+import type { Strings } from '../../i18n';
+import { space } from '../../theme';
+import { formatAmount } from '../charts/channels';
+import { moveCursor, type Cursor } from '../charts/cursor';
+import { lookOf } from '../charts/lapLooks';
+import { Banner, ListRow, Row, RowGroup, Tappable, Text } from '../ui';
+
+function causesOf(loss: CornerLoss, units: UnitSystem, { compare }: Strings): string | null {
+  const { brakedEarlierM, apexSlowerMps, exitSlowerMps } = loss;
+  const speed = (mps: number): string => formatAmount(mps, SPEED_UNITS[units]);
+  const clauses: string[] = [];
+  if (brakedEarlierM !== null) {
+    clauses.push(
+      compare.braked(formatAmount(brakedEarlierM, DISTANCE_UNITS[units]), brakedEarlierM > 0),
+    );
+  }
+  if (apexSlowerMps !== null) clauses.push(compare.atApex(speed(apexSlowerMps), apexSlowerMps > 0));
+  if (exitSlowerMps !== null) clauses.push(compare.atExit(speed(exitSlowerMps), exitSlowerMps > 0));
+  return clauses.length > 0 ? compare.sentence(clauses) : null;
+}
+
+function CornerCost({ loss, units }: { loss: CornerLoss; units: UnitSystem }): ReactElement {
+  const strings = useStrings();
+  const { compare } = strings;
+  const causes = causesOf(loss, units, strings);
+  return (
+    <>
+      <Row style={styles.spread}>
+        <Text variant="strong">{compare.corner(loss.corner.number)}</Text>
+        <Text variant="figure" color="slower">
+          {compare.seconds(formatGap(loss.lostMs, 2))}
+        </Text>
+      </Row>
+      {causes && (
+        <Text variant="detail" color="inkSoft">
+          {causes}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface WhereTheTimeWentProps {
+  analysis: LapAnalysis;
+  lapIndex: number;
+  cursor: Cursor;
+  units: UnitSystem;
+}
+
+/** The corners that cost a lap most. Tapping one takes the cursor to its apex. */
+export function WhereTheTimeWent({
+  analysis,
+  lapIndex,
+  cursor,
+  units,
+}: WhereTheTimeWentProps): ReactElement {
+  const strings = useStrings();
+  const { compare } = strings;
+  const lap = analysis.laps[lapIndex]!;
+  if (!lap.isMatched) {
+    const title = compare.otherLine(lookOf(lapIndex).letter);
+    return <Banner tone="caution" title={title} message={compare.otherLineMessage} />;
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {lap.losses.length === 0 && <ListRow title={compare.noCornerStandsOut} />}
+        {lap.losses.map((loss) => (
+          <Tappable
+            key={loss.corner.number}
+            onPress={() => moveCursor(cursor, loss.corner.apexM / analysis.lengthM, 'nobody')}
+            style={styles.corner}
+          >
+            <CornerCost loss={loss} units={units} />
+          </Tappable>
+        ))}
+      </RowGroup>
+      {![analysis.laps[0]!, lap].every(hasFineRate) && (
+        <Text variant="caption" color="inkSoft">
+          {compare.coarseRate}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { paddingHorizontal: space.base, paddingVertical: space.tight },
+  spread: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Column, Icon, Row, Text, type IconName } from '../ui';
+
+export function Remark({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <Row align="flex-start">
+      <Icon name={icon} size={18} />
+      <Column grows>
+        <Text variant="detail" color="inkSoft">
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

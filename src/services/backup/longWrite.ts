@@ -1,0 +1,19 @@
+import { isRecording } from '../account/isRecording';
+import type { Database, Transaction } from '../database/database';
+
+export class RecordingRunsError extends Error {
+  constructor() {
+    super('A recording is running.');
+  }
+}
+
+/** A transaction that may take minutes. A recording couldn't save its fixes meanwhile. */
+export function longWrite<Result>(
+  database: Database,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return database.write(async (tx) => {
+    if (await isRecording(tx)) throw new RecordingRunsError();
+    return work(tx);
+  });
+}

@@ -1,0 +1,58 @@
+import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import type { JobOptions } from '../src/domain/longJob';
+import { TABLE_NAMES } from '../src/domain/rows';
+import { exportArchive } from '../src/services/backup/exportArchive';
+import { openArchive } from '../src/services/backup/openArchive';
+import { restoreArchive } from '../src/services/backup/restoreArchive';
+import type { Database } from '../src/services/database/database';
+import { saveRows } from '../src/services/database/rows';
+import { fileOf } from './byteSources';
+import { givenEvent } from './logbook';
+import { createTestDevice } from './testDevice';
+
+export async function archiveOf(database: Database) {
+  const device = createTestDevice();
+  await exportArchive(database, device);
+  return device.files.shared[0]!.bytes;
+}
+
+export async function restore(database: Database, archive: Uint8Array, options?: JobOptions) {
+  return restoreArchive(database, await openArchive(fileOf(archive)), options);
+}
+
+export async function lapsCsvOf(database: Database) {
+  return strFromU8(unzipSync(await archiveOf(database))['laps.csv']!);
+}
+
+/** The archive unpacked, changed, and zipped again. */
+export function repacked(archive: Uint8Array, change: (entries: Unzipped) => unknown) {
+  const entries = unzipSync(archive);
+  change(entries);
+  return zipSync(entries);
+}
+
+/** Every row, total and trace in a logbook, for comparing two. */
+export async function everythingIn({ query }: Database) {
+  const tables = TABLE_NAMES.map((table) =>
+    query.selectFrom(table).selectAll().orderBy('id').execute(),
+  );
+  const totals = query.selectFrom('eventTotals').selectAll().orderBy('eventId').execute();
+  const traces = query
+    .selectFrom('traceChunks')
+    .select(({ fn }) => ['sessionId', 'position', fn('hex', ['data']).as('hex')])
+    .orderBy('sessionId')
+    .orderBy('position')
+    .execute();
+  return Promise.all([...tables, totals, traces]);
+}
+
+/** Adds a session that is still recording. */
+export async function givenRunningSession(database: Database) {
+  const eventId = await givenEvent(database);
+  await database.write((tx) => {
+    const startedAt = new Date(tx.nowMs).toISOString();
+    return saveRows(tx, 'sessions', [
+      { id: tx.newId(), eventId, startedAt, source: 'live', state: 'recording' },
+    ]);
+  });
+}

@@ -1,0 +1,1 @@
+export { TrackProgressScreen as default } from '../../../src/screens/progress/TrackProgressScreen';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../contexts/LanguageContext';
+import { formatLapTime } from '../../domain/lapTime';
+import type { EventProgress } from '../../domain/progress';
+import type { ShownEvent } from '../../domain/progressFilters';
+import { CONDITIONS } from '../../domain/rows';
+import { Column, ListRow, Text } from '../ui';
+import { BestMark } from './BestMark';
+
+export interface EventLinks {
+  /** What to call an event that was faster than all those shown before it. */
+  bestLabel: string;
+  onOpenEvent(eventId: string): void;
+}
+
+export function EventLine({
+  event,
+  bestLabel,
+  onOpenEvent,
+}: EventLinks & { event: EventProgress<ShownEvent> }): ReactElement {
+  const { common } = useStrings();
+  const conditions = CONDITIONS.filter((each) =>
+    event.sessions.some((session) => session.conditions === each),
+  );
+  const details = [event.car?.name, ...conditions.map((each) => common.conditions[each])];
+
+  return (
+    <ListRow
+      title={common.date(event.date)}
+      detail={details.filter(Boolean).join(' · ')}
+      onPress={() => onOpenEvent(event.id)}
+    >
+      <Column gap="none" align="flex-end">
+        <Text variant="figureSmall">{formatLapTime(event.bestLapMs)}</Text>
+        {event.isPersonalBest && <BestMark label={bestLabel} />}
+      </Column>
+    </ListRow>
+  );
+}

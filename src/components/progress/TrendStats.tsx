@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import { formatGap } from '../../domain/lapTime';
+import { SHORT_TREND_DAYS, type Progress } from '../../domain/progress';
+import { Card, Row, Stat } from '../ui';
+import { gapColor } from './gapColor';
+
+function PaceTrend({ paceTrend }: Progress): ReactElement {
+  const { common, progress } = useStrings();
+  const label = progress.paceTrend;
+  if (paceTrend.kind !== 'slope') {
+    return <Stat label={label} value={common.none} note={progress.noTrend[paceTrend.kind]} />;
+  }
+  const gapMs = Math.round(paceTrend.secondsPerMonth * 100) * 10;
+  return (
+    <Stat
+      label={label}
+      value={progress.seconds(formatGap(gapMs, 2))}
+      color={gapColor(gapMs)}
+      note={paceTrend.isShortSpan ? progress.shortTrend(SHORT_TREND_DAYS) : progress.perMonth}
+    />
+  );
+}
+
+function SeasonGain({ gainOnLastSeason: gain, seasons }: Progress): ReactElement {
+  const { common, progress } = useStrings();
+  const label = progress.seasonGain;
+  if (!gain) return <Stat label={label} value={common.none} note={progress.noEarlierSeason} />;
+  return (
+    <Stat
+      label={label}
+      value={progress.seconds(formatGap(gain.gapMs))}
+      color={gapColor(gain.gapMs)}
+      note={progress.seasonPair(seasons.at(-1)!.year, gain.overYear)}
+    />
+  );
+}
+
+export function TrendStats({ progress }: { progress: Progress }): ReactElement {
+  return (
+    <Row gap="base" align="stretch">
+      <Card style={styles.tile}>
+        <SeasonGain {...progress} />
+      </Card>
+      <Card style={styles.tile}>
+        <PaceTrend {...progress} />
+      </Card>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+});

@@ -5,6 +5,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { calendarDateOf } from '../../domain/calendar';
 import type { TrackEvent } from '../../domain/rows';
+import type { EventSummary } from '../../domain/summaries';
 import type { Strings } from '../../i18n';
 import { saveRows } from '../../services/database/rows';
 import { listCars, type GarageCar } from '../../services/logbook/cars';
@@ -24,7 +25,7 @@ export type EventEditorTarget = { eventId?: string; layoutId?: string };
 
 export interface EventEditorData {
   /** Null for a new event. */
-  event: TrackEvent | null;
+  event: EventSummary | null;
   places: Place[];
   likelyPlace: Place | undefined;
   cars: GarageCar[];

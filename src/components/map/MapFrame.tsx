@@ -1,13 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
-import { useStrings } from '../../contexts/LanguageContext';
 import { useNativeViews } from '../../contexts/NativeViewsContext';
 import type { GeoPoint } from '../../domain/geo';
 import type { TimingLine } from '../../domain/timingLine';
 import type { UnitSystem } from '../../domain/units';
 import { space } from '../../theme';
-import { Column, IconButton, Row, RowGroup } from '../ui';
+import { Column, Row, RowGroup } from '../ui';
 import { GridMap } from './GridMap';
 import { SpeedLegend } from './SpeedLegend';
 import { StartFinish } from './StartFinish';
@@ -15,6 +14,7 @@ import { TileMap } from './TileMap';
 import type { DrawnPath } from './useDrawnPaths';
 import { useViewport } from './useViewport';
 import { toGeo, type Viewport } from './viewport';
+import { ZoomButtons } from './ZoomButtons';
 
 const USUAL_HEIGHT = 260;
 const TAP_SLOP = 8;
@@ -44,7 +44,6 @@ interface MapFrameProps extends MapProps {
 /** What every map shares: Google or the grid, the start/finish line, zoom and the legend. */
 export function MapFrame(props: MapFrameProps): ReactElement {
   const { paths, centre, line, units, height = USUAL_HEIGHT, focus, onTap } = props;
-  const { map } = useStrings();
   const NativeMap = useNativeViews().Map;
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * space.base);
   const size = useMemo(() => ({ width, height }), [width, height]);
@@ -62,6 +61,12 @@ export function MapFrame(props: MapFrameProps): ReactElement {
   const gestures = useCompetingGestures(gesture, tap);
   const ground = { viewport, lines: paths, origin: points[0]!, units };
   const speeds = paths.find((path) => path.speeds)?.speeds;
+  const zoomButtons = (
+    <ZoomButtons
+      onZoomIn={() => zoomBy(2, focus() ?? viewport.centre)}
+      onZoomOut={() => zoomBy(1 / 2, viewport.centre)}
+    />
+  );
 
   return (
     <RowGroup>
@@ -88,20 +93,14 @@ export function MapFrame(props: MapFrameProps): ReactElement {
           />
         </GestureDetector>
         {props.children?.(viewport)}
+        {!speeds && !props.isCompact && <View style={styles.corner}>{zoomButtons}</View>}
       </View>
-      {!props.isCompact && (
+      {speeds && !props.isCompact && (
         <Row gap="none" style={styles.footer}>
-          <Column grows>{speeds && <SpeedLegend speeds={speeds} units={units} />}</Column>
-          <IconButton
-            icon="remove"
-            label={map.zoomOut}
-            onPress={() => zoomBy(1 / 2, viewport.centre)}
-          />
-          <IconButton
-            icon="add"
-            label={map.zoomIn}
-            onPress={() => zoomBy(2, focus() ?? viewport.centre)}
-          />
+          <Column grows>
+            <SpeedLegend speeds={speeds} units={units} />
+          </Column>
+          {zoomButtons}
         </Row>
       )}
     </RowGroup>
@@ -111,5 +110,6 @@ export function MapFrame(props: MapFrameProps): ReactElement {
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  corner: { position: 'absolute', right: 0, bottom: 0 },
   footer: { paddingLeft: space.base },
 });

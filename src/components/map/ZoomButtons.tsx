@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { corner, space } from '../../theme';
+import { IconButton, Row } from '../ui';
+
+interface ZoomButtonsProps {
+  onZoomIn(): void;
+  onZoomOut(): void;
+}
+
+export function ZoomButtons({ onZoomIn, onZoomOut }: ZoomButtonsProps): ReactElement {
+  const { map } = useStrings();
+  const { colors } = useTheme();
+  return (
+    <Row gap="none">
+      <View style={[styles.backing, { backgroundColor: colors.raised }]} />
+      <IconButton icon="remove" label={map.zoomOut} onPress={onZoomOut} />
+      <IconButton icon="add" label={map.zoomIn} onPress={onZoomIn} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  backing: { position: 'absolute', inset: space.tight, borderRadius: corner.pill, opacity: 0.9 },
+});

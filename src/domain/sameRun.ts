@@ -17,6 +17,9 @@ const MOMENTS_COMPARED = 40;
 const AGREEING_SHARE = 0.8;
 const LEAST_TELLING_LAPS = 3;
 
+/** Which timing counts when the logbook seems to hold a file's run already. */
+export type Counted = 'file' | 'logbook' | 'both';
+
 function shared(first: Interval, second: Interval): Interval {
   return { fromMs: Math.max(first.fromMs, second.fromMs), toMs: Math.min(first.toMs, second.toMs) };
 }
@@ -36,6 +39,8 @@ export function overlaps(first: Interval, second: Interval): boolean {
 export interface LapAgreement {
   /** How many laps agree. */
   count: number;
+  /** That count as a share of the shorter list. */
+  share: number;
   /** Where the first of them is in each list. */
   firstIndex: number;
   secondIndex: number;
@@ -55,14 +60,12 @@ export function agreementOf(firstMs: readonly number[], secondMs: readonly numbe
     }
     if (count > best.count) best = { count, firstIndex, secondIndex: firstIndex + shift };
   }
-  return best;
+  return { ...best, share: best.count / Math.max(1, Math.min(firstMs.length, secondMs.length)) };
 }
 
 /** Whether lap times alone show one run, for a timing that has no path to compare. */
-export function haveSameLaps(firstMs: readonly number[], secondMs: readonly number[]): boolean {
-  const { count } = agreementOf(firstMs, secondMs);
-  const possible = Math.min(firstMs.length, secondMs.length);
-  return count >= LEAST_TELLING_LAPS && count >= AGREEING_SHARE * possible;
+export function showsOneRun({ count, share }: LapAgreement): boolean {
+  return count >= LEAST_TELLING_LAPS && share >= AGREEING_SHARE;
 }
 
 /** Whether two traces put the car in the same places, if the first starts `offsetMs` into the second. */

@@ -16,3 +16,8 @@ export interface CutLap extends LapSpan {
 export function endMsOf(lap: LapSpan): number {
   return lap.startMs + lap.timeMs;
 }
+
+/** The laps from line to line: all but the out-lap. */
+export function timedLapsOf<AnyLap extends { number: number }>(laps: readonly AnyLap[]): AnyLap[] {
+  return laps.filter((lap) => lap.number > 0);
+}

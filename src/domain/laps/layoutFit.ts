@@ -6,10 +6,13 @@ import { thinTrace } from '../traces/thin';
 import type { Trace } from '../traces/trace';
 import { cutLaps } from './cutLaps';
 import { isUsualDistance } from './judgeLaps';
+import { timedLapsOf } from './lap';
 
 /** A car that never came this near a start/finish line was at another track. */
 const SAME_TRACK_M = 3000;
 const SEARCH_STEP_MS = 20_000;
+
+export type LayoutGeometry = LineColumns & Pick<Layout, 'lengthM'>;
 
 /** How a trace sits on a layout, going by the layout's line and length. */
 export type LayoutFit =
@@ -29,15 +32,19 @@ export function isElsewhere(trace: Trace, layout: LineColumns): boolean {
   return distanceToLineM(trace, layout) > SAME_TRACK_M;
 }
 
-export function fitOf(trace: Trace, layout: LineColumns & Pick<Layout, 'lengthM'>): LayoutFit {
+export function fitOf(trace: Trace, layout: LayoutGeometry): LayoutFit {
   const line = lineOf(layout);
   if (!line) return { kind: 'noLine' };
   const distanceM = distanceToLineM(trace, layout);
   if (distanceM > SAME_TRACK_M) return { kind: 'elsewhere', distanceM };
 
   const laps = cutLaps(trace, line, { lengthM: null, isImported: true });
-  if (!laps.some((lap) => lap.number > 0)) return { kind: 'missesLine' };
+  if (timedLapsOf(laps).length === 0) return { kind: 'missesLine' };
   const lengthsM = laps.filter((lap) => lap.invalidReason === null).map((lap) => lap.distanceM);
   if (layout.lengthM === null || lengthsM.length === 0) return { kind: 'fits' };
   return { kind: isUsualDistance(median(lengthsM), layout.lengthM) ? 'fits' : 'otherLength' };
+}
+
+export function givesLaps(fit: LayoutFit): boolean {
+  return fit.kind === 'fits' || fit.kind === 'otherLength';
 }

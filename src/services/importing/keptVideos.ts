@@ -1,4 +1,4 @@
-import type { Videos } from '../../device/files';
+import type { PickedFile, Videos } from '../../device/files';
 import type { Database, Transaction } from '../database/database';
 import type { Reader, Schema } from '../database/schema';
 
@@ -31,6 +31,21 @@ export async function listChapters(
     return { ...chapter, uri, state: uri ? 'playable' : 'missing' };
   }
   return Promise.all((await listStoredChapters(reader, sessionId)).map(locate));
+}
+
+/** Makes a picked file the video of a stored chapter. */
+export async function keepChapter(
+  { query, userId }: Transaction,
+  videos: Videos,
+  { sessionId, position }: Pick<StoredChapter, 'sessionId' | 'position'>,
+  file: PickedFile,
+): Promise<void> {
+  await query
+    .updateTable('sessionVideos')
+    .set({ name: file.name, address: await videos.keep(file, userId) })
+    .where('sessionId', '=', sessionId)
+    .where('position', '=', position)
+    .execute();
 }
 
 /** The laps and the trace stay, and the video can be relinked. */

@@ -6,7 +6,7 @@ import type { Recording } from '../../telemetry/recording';
 import type { Database } from '../database/database';
 import type { Reader } from '../database/schema';
 import { loadTrace } from '../logbook/traces';
-import { listStoredChapters } from './keptVideos';
+import { keepChapter, listStoredChapters } from './keptVideos';
 import { readPicked, releasePicked } from './pickedFiles';
 
 export type RelinkOutcome = 'relinked' | 'cancelled' | 'otherRecording';
@@ -44,13 +44,7 @@ export async function relinkVideo(
     if (matches.length === 0) return 'otherRecording';
     await database.write(async (tx) => {
       for (const { position, fileIndex } of matches) {
-        const file = picked[fileIndex]!;
-        await tx.query
-          .updateTable('sessionVideos')
-          .set({ name: file.name, address: await videos.keep(file, tx.userId) })
-          .where('sessionId', '=', sessionId)
-          .where('position', '=', position)
-          .execute();
+        await keepChapter(tx, videos, { sessionId, position }, picked[fileIndex]!);
       }
     });
     return 'relinked';

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Session } from '../../domain/rows';
 import { intervalOf, overlaps } from '../../domain/sameRun';
 import type { Interval } from '../../domain/traces/survey';
@@ -6,7 +7,7 @@ import { editRow, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 
 /** Longer than any session, with room for a start that was stored with a zone offset. */
-const SEARCH_MARGIN_MS = 2 * 24 * 3_600_000;
+const SEARCH_MARGIN_MS = 2 * millisecondsInDay;
 
 /** The sessions that count, and that by their clocks were driven during an interval. */
 export async function listCountedDuring({ query }: Reader, interval: Interval): Promise<Session[]> {

@@ -1,4 +1,5 @@
 import { cutLaps } from '../../domain/laps/cutLaps';
+import { timedLapsOf } from '../../domain/laps/lap';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
 import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
@@ -40,7 +41,7 @@ export async function retimeLayout(
     const { source } = await getRow(tx, 'sessions', sessionId);
     const trace = (await loadTrace(tx, sessionId))!;
     const laps = cutLaps(trace, line, { lengthM: null, isImported: source !== 'live' });
-    if (!laps.some((lap) => lap.number > 0)) continue;
+    if (timedLapsOf(laps).length === 0) continue;
     await timeSession(tx, sessionId, { trace, line });
     timedCount += 1;
   }

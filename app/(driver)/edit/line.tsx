@@ -1,0 +1,1 @@
+export { LineEditorScreen as default } from '../../../src/screens/timing/LineEditorScreen';

@@ -1,0 +1,110 @@
+import { sql } from 'kysely';
+import { timedLapsOf, type CutLap } from '../../domain/laps/lap';
+import type { Checkpoint } from '../../domain/longJob';
+import type { Session } from '../../domain/rows';
+import { agreementOf, haveSamePath, showsOneRun, type LapAgreement } from '../../domain/sameRun';
+import { durationMsOf, type Trace } from '../../domain/traces/trace';
+import type { Reader } from '../database/schema';
+import { listLaps } from '../logbook/laps';
+import { loadTrace } from '../logbook/traces';
+
+/** Low, because one missed crossing puts every later lap out of step. */
+const SUSPECT_SHARE = 0.4;
+/** Each one's trace has to be loaded. */
+const MOST_COMPARED = 8;
+
+export interface TimedFile {
+  trace: Trace;
+  /** Without the out-lap. */
+  laps: readonly CutLap[];
+  startedAtMs: number | null;
+  /** The file's own, or the one that the driver chose. */
+  date: string | null;
+}
+
+type Candidate = Pick<Session, 'id' | 'durationMs'> & { date: string; lapTimes: string };
+type Suspect = Candidate & { agreement: LapAgreement; isAsLong: boolean };
+
+/** A session that holds the same driving as a file. */
+export interface Lookalike {
+  sessionId: string;
+  /** How far into the session the file starts. Null if the session has no trace here. */
+  offsetMs: number | null;
+}
+
+/** Sessions exactly as long as the file, and those within a day of its date, if it has one. */
+function listCandidates(
+  { query }: Reader,
+  durationMs: number,
+  date: string | null,
+): Promise<Candidate[]> {
+  const lapTimes = sql<string>`(select json_group_array(timeMs) from (
+    select timeMs from laps
+    where sessionId = sessions.id and deletedAt is null and number > 0 order by number))`;
+  const isNearDate = sql<boolean>`abs(julianday(date) - julianday(${date})) <= 1`;
+  return query
+    .selectFrom('shownSessions as sessions')
+    .innerJoin('events', 'events.id', 'sessions.eventId')
+    .select(['sessions.id', 'durationMs', 'date', lapTimes.as('lapTimes')])
+    .$if(date !== null, (select) =>
+      select.where((is) => is.or([is('durationMs', '=', durationMs), isNearDate])),
+    )
+    .execute();
+}
+
+/** The likeliest sessions first, going by lap times and length. */
+async function listSuspects(
+  reader: Reader,
+  { trace, laps, date }: TimedFile,
+  checkpoint: Checkpoint,
+): Promise<Suspect[]> {
+  const durationMs = Math.round(durationMsOf(trace));
+  const lapTimesMs = laps.map((lap) => lap.timeMs);
+  const suspects: Suspect[] = [];
+  for (const candidate of await listCandidates(reader, durationMs, date)) {
+    await checkpoint(1);
+    const agreement = agreementOf(lapTimesMs, JSON.parse(candidate.lapTimes) as number[]);
+    const isAsLong = candidate.durationMs === durationMs;
+    if (isAsLong || agreement.share >= SUSPECT_SHARE)
+      suspects.push({ ...candidate, agreement, isAsLong });
+  }
+  return suspects.sort(
+    (a, b) => Number(b.isAsLong) - Number(a.isAsLong) || b.agreement.count - a.agreement.count,
+  );
+}
+
+async function offsetMsOf(reader: Reader, file: TimedFile, suspect: Suspect): Promise<number> {
+  if (suspect.isAsLong) return 0;
+  const { firstIndex, secondIndex } = suspect.agreement;
+  const laps = timedLapsOf(await listLaps(reader, suspect.id));
+  return (laps[secondIndex]?.startMs ?? 0) - file.laps[firstIndex]!.startMs;
+}
+
+async function confirm(
+  reader: Reader,
+  file: TimedFile,
+  suspect: Suspect,
+): Promise<Lookalike | null> {
+  const sessionId = suspect.id;
+  const trace = await loadTrace(reader, sessionId);
+  if (!trace) {
+    const isPlausible = suspect.isAsLong || suspect.date === file.date;
+    return isPlausible && showsOneRun(suspect.agreement) ? { sessionId, offsetMs: null } : null;
+  }
+  const offsetMs = await offsetMsOf(reader, file, suspect);
+  return haveSamePath(file.trace, trace, offsetMs) ? { sessionId, offsetMs } : null;
+}
+
+/** Looks at the driving alone, since a file's clock can be missing or in an unknown time zone. */
+export async function findLookalikes(
+  reader: Reader,
+  file: TimedFile,
+  checkpoint: Checkpoint,
+): Promise<Lookalike[]> {
+  const lookalikes: Lookalike[] = [];
+  for (const suspect of (await listSuspects(reader, file, checkpoint)).slice(0, MOST_COMPARED)) {
+    const lookalike = await confirm(reader, file, suspect);
+    if (lookalike) lookalikes.push(lookalike);
+  }
+  return lookalikes;
+}

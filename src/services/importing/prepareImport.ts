@@ -1,0 +1,116 @@
+import type { Device } from '../../device/Device';
+import type { PickedFile } from '../../device/files';
+import { calendarDateOf } from '../../domain/calendar';
+import { cutLaps } from '../../domain/laps/cutLaps';
+import { timedLapsOf } from '../../domain/laps/lap';
+import { fitOf, givesLaps, type LayoutGeometry } from '../../domain/laps/layoutFit';
+import type { LineSetting } from '../../domain/laps/linePlan';
+import { suggestLine } from '../../domain/laps/suggestLine';
+import { createCheckpoint, type Checkpoint, type JobOptions } from '../../domain/longJob';
+import type { EventSummary } from '../../domain/summaries';
+import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
+import { dateAtTrack } from '../../domain/trackDate';
+import type { Recording } from '../../telemetry/recording';
+import type { Reader } from '../database/schema';
+import { listCars, type GarageCar } from '../logbook/cars';
+import { listNewestEvents, loadEvent } from '../logbook/events';
+import { listPlaces, type Place } from '../logbook/places';
+import { findSameRun, type SameRun } from './findSameRun';
+import type { TimedFile } from './lookalikes';
+import { readPicked, releasePicked } from './pickedFiles';
+import { placesNear, suggestEventId, type ImportTarget } from './target';
+
+/** An older event is reached by giving a new one its track, date and car. */
+const EVENTS_OFFERED = 30;
+
+export interface ImportRequest {
+  picked: readonly PickedFile[];
+  /** The event that the driver came from, if any. */
+  eventId?: string;
+}
+
+/** A file that has been read, and what is suggested for it. Nothing is saved yet. */
+export interface ImportDraft {
+  picked: readonly PickedFile[];
+  recording: Recording;
+  file: TimedFile;
+  suggestedLine: TimingLine | null;
+  sameRun: SameRun;
+  target: ImportTarget;
+  events: EventSummary[];
+  places: Place[];
+  cars: GarageCar[];
+}
+
+/** How a draft sits on a layout, or on one that has yet to be added. */
+export function lineSettingOf(
+  { file, suggestedLine }: ImportDraft,
+  known: LayoutGeometry | null,
+): LineSetting {
+  const layout = known ?? { ...lineColumns(null), lengthM: null };
+  const { trace } = file;
+  return { trace, isImported: true, layout, fit: fitOf(trace, layout), suggestedLine };
+}
+
+function timeFile({ trace, startedAtMs }: Recording, line: TimingLine | null): TimedFile {
+  const laps = line ? cutLaps(trace, line, { lengthM: null, isImported: true }) : [];
+  const date = startedAtMs === null ? null : dateAtTrack(startedAtMs, trace);
+  return { trace, laps: timedLapsOf(laps), startedAtMs, date };
+}
+
+async function listEventsToOffer(reader: Reader, firstId: string | null): Promise<EventSummary[]> {
+  const first = firstId ? await loadEvent(reader, firstId) : null;
+  const newest = await listNewestEvents(reader, EVENTS_OFFERED);
+  return first ? [first, ...newest.filter((event) => event.id !== firstId)] : newest;
+}
+
+async function draftOf(
+  reader: Reader,
+  recording: Recording,
+  request: ImportRequest & { today: string },
+  checkpoint: Checkpoint,
+): Promise<ImportDraft> {
+  const places = await listPlaces(reader);
+  const suggestedLine = suggestLine(recording.trace, recording);
+  const cars = await listCars(reader);
+  const nearby = await placesNear(recording.trace, places, checkpoint);
+  const [best] = nearby;
+  const file = timeFile(
+    recording,
+    best && givesLaps(best.fit) ? lineOf(best.place) : suggestedLine,
+  );
+  const sameRun = await findSameRun(reader, file, checkpoint);
+
+  const date = file.date ?? request.today;
+  const eventId =
+    request.eventId ?? sameRun.rivals[0]?.eventId ?? (await suggestEventId(reader, date, nearby));
+  const events = await listEventsToOffer(reader, eventId);
+  const target = {
+    eventId: events.find((event) => event.id === eventId)?.id ?? null,
+    date,
+    carId: cars.find((car) => car.isDefault)?.id ?? null,
+    layoutId: best?.place.id ?? null,
+    trackName: best?.place.trackName ?? '',
+    layoutName: '',
+  };
+  await checkpoint(1);
+  const { picked } = request;
+  return { picked, recording, file, suggestedLine, sameRun, target, events, places, cars };
+}
+
+/** Reads the picked files. If that fails or is cancelled, the app's copies of them are deleted. */
+export async function prepareImport(
+  reader: Reader,
+  { files, clock }: Pick<Device, 'files' | 'clock'>,
+  request: ImportRequest,
+  options?: JobOptions,
+): Promise<ImportDraft> {
+  try {
+    const recording = await readPicked(files, request.picked, options);
+    const today = calendarDateOf(clock.now());
+    return await draftOf(reader, recording, { ...request, today }, createCheckpoint(options));
+  } catch (error) {
+    await releasePicked(files, request.picked);
+    throw error;
+  }
+}

@@ -1,0 +1,90 @@
+import type { Videos } from '../../device/files';
+import { middayOf } from '../../domain/calendar';
+import { planLine, type LineChoice } from '../../domain/laps/linePlan';
+import type { JobOptions } from '../../domain/longJob';
+import type { TrackEvent } from '../../domain/rows';
+import type { Counted } from '../../domain/sameRun';
+import type { Transaction } from '../database/database';
+import { getRow } from '../database/rows';
+import { saveSession } from '../logbook/sessions';
+import { moveLayoutLine } from '../timing/retime';
+import { findSameRunOn, ownStartMs } from './findSameRun';
+import { keepChapter } from './keptVideos';
+import { lineSettingOf, type ImportDraft } from './prepareImport';
+import { supersede } from './sameRun';
+import { ensureTarget, type ImportTarget } from './target';
+
+/** What the driver confirmed. */
+export interface ImportDecision extends ImportTarget {
+  line: LineChoice;
+  /** Null if the driver wasn't asked. A timing that has arrived since then keeps counting. */
+  counted: Counted | null;
+  keepsVideo: boolean;
+}
+
+/** What Confirm saves if the driver changes nothing. */
+export function suggestedDecision({ target }: ImportDraft): ImportDecision {
+  return { ...target, line: { ownLine: null, scope: 'session' }, counted: null, keepsVideo: true };
+}
+
+/** A file without a date goes after the event's other sessions. */
+async function nextFreeMs({ query }: Transaction, event: TrackEvent): Promise<number> {
+  const last = await query
+    .selectFrom('shownSessions')
+    .select(['startedAt', 'durationMs'])
+    .where('eventId', '=', event.id)
+    .orderBy('startedAt', 'desc')
+    .executeTakeFirst();
+  return last ? Date.parse(last.startedAt) + (last.durationMs ?? 1) : middayOf(event.date);
+}
+
+async function storeChapters(
+  { query }: Transaction,
+  sessionId: string,
+  { recording, picked }: ImportDraft,
+): Promise<void> {
+  for (const [position, { fileIndex, startMs, durationMs }] of recording.chapters.entries()) {
+    const { name } = picked[fileIndex]!;
+    await query
+      .insertInto('sessionVideos')
+      .values({ sessionId, position, name, startMs, durationMs })
+      .execute();
+  }
+}
+
+/** Saves an import whole, with its event, track and line, and gives the session's id. */
+export async function saveImport(
+  tx: Transaction,
+  videos: Videos,
+  draft: ImportDraft,
+  decision: ImportDecision,
+  options?: JobOptions,
+): Promise<string> {
+  const { trace, source, statedRateHz: rateHz, chapters } = draft.recording;
+  const event = await getRow(tx, 'events', await ensureTarget(tx, decision));
+  const sameRun =
+    decision.counted === 'both' ? null : await findSameRunOn(tx, draft.file, event.date);
+  const rivals = sameRun?.rivals ?? [];
+  const startMs =
+    sameRun?.startedAtMs ??
+    ownStartMs({ ...draft.file, date: event.date }) ??
+    (await nextFreeMs(tx, event));
+
+  const layout = await getRow(tx, 'layouts', event.layoutId);
+  const { line, movesLayoutLine } = planLine(lineSettingOf(draft, layout), decision.line);
+  if (line && movesLayoutLine) await moveLayoutLine(tx, layout.id, line, options);
+
+  const id = tx.newId();
+  const startedAt = new Date(startMs).toISOString();
+  const supersededBy = decision.counted === 'file' ? null : rivals[0]?.id;
+  await storeChapters(tx, id, draft);
+  const session = { id, eventId: event.id, source, startedAt, rateHz, supersededBy };
+  await saveSession(tx, session, { trace, line });
+  if (!supersededBy) for (const rival of rivals) await supersede(tx, rival.id, id);
+
+  // Last, since a rollback can't undo moving a file.
+  for (const [position, { fileIndex }] of decision.keepsVideo ? chapters.entries() : []) {
+    await keepChapter(tx, videos, { sessionId: id, position }, draft.picked[fileIndex]!);
+  }
+  return id;
+}

@@ -1,0 +1,68 @@
+import { fitOf, type LayoutFit } from '../../domain/laps/layoutFit';
+import type { Checkpoint } from '../../domain/longJob';
+import type { Trace } from '../../domain/traces/trace';
+import type { Transaction } from '../database/database';
+import type { Reader } from '../database/schema';
+import { ensureEventOfDay } from '../logbook/eventOfDay';
+import type { Place } from '../logbook/places';
+import { ensurePlace } from '../logbook/tracks';
+
+/** The event that an import goes into. */
+export interface ImportTarget {
+  /** Null for a new event, which the other fields then describe. */
+  eventId: string | null;
+  date: string;
+  carId: string | null;
+  /** Null for a new track or layout, which the names then describe. */
+  layoutId: string | null;
+  trackName: string;
+  layoutName: string;
+}
+
+const BEST_FIT_FIRST: readonly LayoutFit['kind'][] = ['fits', 'otherLength', 'missesLine'];
+
+export interface NearbyPlace {
+  place: Place;
+  fit: LayoutFit;
+}
+
+/** The layouts at the track where a trace was driven, the best fit first. */
+export async function placesNear(
+  trace: Trace,
+  places: readonly Place[],
+  checkpoint: Checkpoint,
+): Promise<NearbyPlace[]> {
+  const tried: NearbyPlace[] = [];
+  for (const place of places) {
+    await checkpoint(1);
+    tried.push({ place, fit: fitOf(trace, place) });
+  }
+  return BEST_FIT_FIRST.flatMap((kind) => tried.filter(({ fit }) => fit.kind === kind));
+}
+
+/** That day's event at a nearby layout, or else at one that has no line to say where it is. */
+export async function suggestEventId(
+  { query }: Reader,
+  date: string,
+  nearby: readonly NearbyPlace[],
+): Promise<string | null> {
+  const events = await query
+    .selectFrom('shownEvents as events')
+    .innerJoin('layouts', 'layouts.id', 'events.layoutId')
+    .select(['events.id', 'layoutId', 'sfLat1'])
+    .where('date', '=', date)
+    .execute();
+  const [atTrack] = nearby.flatMap(({ place }) =>
+    events.filter((event) => event.layoutId === place.id),
+  );
+  return (atTrack ?? events.find((event) => event.sfLat1 === null))?.id ?? null;
+}
+
+/** The target's event id. The event, and its track too, is added if need be. */
+export async function ensureTarget(tx: Transaction, target: ImportTarget): Promise<string> {
+  if (target.eventId) return target.eventId;
+  const { trackName, layoutName, date, carId } = target;
+  const layoutId =
+    target.layoutId ?? (await ensurePlace(tx, { trackName, layoutName, line: null }));
+  return ensureEventOfDay(tx, { layoutId, date, carId });
+}

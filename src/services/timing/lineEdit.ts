@@ -1,0 +1,72 @@
+import { cutLaps } from '../../domain/laps/cutLaps';
+import { timedLapsOf } from '../../domain/laps/lap';
+import { fitOf, givesLaps } from '../../domain/laps/layoutFit';
+import { lineAcrossTrace } from '../../domain/laps/lineAcrossTrace';
+import type { LineChoice, LinePlan, LineSetting } from '../../domain/laps/linePlan';
+import { suggestLine } from '../../domain/laps/suggestLine';
+import type { JobOptions } from '../../domain/longJob';
+import type { Lap } from '../../domain/rows';
+import { lineOf, type TimingLine } from '../../domain/timingLine';
+import { positionAt } from '../../domain/traces/measures';
+import type { Transaction } from '../database/database';
+import { findRow, getRow } from '../database/rows';
+import type { Reader } from '../database/schema';
+import { listLaps } from '../logbook/laps';
+import { listPlaces, type Place } from '../logbook/places';
+import { timeSession } from '../logbook/sessions';
+import { loadTrace } from '../logbook/traces';
+import { listTracedSessions, moveLayoutLine } from './retime';
+
+/** A saved session whose line is being confirmed or moved. */
+export interface LineEdit extends LineSetting {
+  sessionId: string;
+  layout: Place;
+  savedLaps: Lap[];
+  otherSessionCount: number;
+  initialChoice: LineChoice;
+}
+
+/** A session stores no line, but its laps start on the one that timed them. */
+function ownLineOf(setting: LineSetting, savedLaps: readonly Lap[]): TimingLine | null {
+  const { trace, layout, isImported } = setting;
+  const startMs = timedLapsOf(savedLaps).at(-1)?.startMs ?? null;
+  if (startMs === null) return null;
+  const layoutLine = lineOf(layout);
+  const laps = layoutLine
+    ? cutLaps(trace, layoutLine, { lengthM: layout.lengthM, isImported })
+    : [];
+  if (laps.some((lap) => lap.startMs === startMs)) return null;
+  return lineAcrossTrace(trace, positionAt(trace, startMs));
+}
+
+/** Null for a session that isn't in the logbook. */
+export async function loadLineEdit(
+  reader: Reader,
+  sessionId: string,
+): Promise<LineEdit | 'noTrace' | null> {
+  const session = await findRow(reader, 'sessions', sessionId);
+  if (!session || session.deletedAt) return null;
+  const trace = await loadTrace(reader, sessionId);
+  if (!trace) return 'noTrace';
+
+  const { layoutId } = await getRow(reader, 'events', session.eventId);
+  const layout = (await listPlaces(reader)).find((place) => place.id === layoutId)!;
+  const fit = fitOf(trace, layout);
+  const savedLaps = await listLaps(reader, sessionId);
+  const suggestedLine = givesLaps(fit) ? null : suggestLine(trace);
+  const setting = { trace, isImported: session.source !== 'live', layout, fit, suggestedLine };
+  const otherSessionCount = (await listTracedSessions(reader, layoutId)).length - 1;
+  const ownLine = ownLineOf(setting, savedLaps);
+  const scope = givesLaps(fit) && !ownLine ? 'layout' : 'session';
+  return { ...setting, sessionId, savedLaps, otherSessionCount, initialChoice: { ownLine, scope } };
+}
+
+export async function saveLineEdit(
+  tx: Transaction,
+  { sessionId, trace, layout }: LineEdit,
+  { line, movesLayoutLine }: LinePlan,
+  options?: JobOptions,
+): Promise<void> {
+  if (line && movesLayoutLine) await moveLayoutLine(tx, layout.id, line, options);
+  else await timeSession(tx, sessionId, { trace, line });
+}

@@ -12,8 +12,10 @@ import type { JobOptions } from '../../domain/longJob';
 import { TABLE_NAMES } from '../../domain/rows';
 import { inBatches } from '../database/batches';
 import type { Reader } from '../database/schema';
-import { createProgress } from './progress';
+import { encodeTrace } from '../logbook/traceChunks';
+import { loadTrace } from '../logbook/traces';
 import { writeLapsCsv } from './lapsCsv';
+import { createProgress } from './progress';
 import { shareFile } from './shareFile';
 import { takeSnapshot, type Snapshot } from './snapshot';
 import { createZipWriter } from './zipWriter';
@@ -30,11 +32,6 @@ function* jsonLines(rows: readonly unknown[]): Generator<string> {
 function expectedBytes({ rows, traces }: Snapshot): number {
   const rowCount = TABLE_NAMES.reduce((sum, table) => sum + rows[table].length, 0);
   return traces.reduce((sum, trace) => sum + trace.byteCount, rowCount * BYTES_PER_ROW);
-}
-
-async function loadChunks({ query }: Reader, sessionId: string): Promise<Uint8Array[]> {
-  const chunks = query.selectFrom('traceChunks').select('data').where('sessionId', '=', sessionId);
-  return (await chunks.orderBy('position').execute()).map((chunk) => chunk.data);
 }
 
 /** Writes the whole logbook as one archive, and offers it in the share sheet. */
@@ -63,7 +60,9 @@ export async function exportArchive(
       await zip.addText(ARCHIVE_PATHS.rows(table), jsonLines(snapshot.rows[table]));
     }
     for (const sessionId of manifest.traces) {
-      await zip.addBytes(ARCHIVE_PATHS.trace(sessionId), await loadChunks(database, sessionId));
+      // A sync can delete the session meanwhile, and its entry is then empty.
+      const trace = await loadTrace(database, sessionId);
+      await zip.addBytes(ARCHIVE_PATHS.trace(sessionId), trace ? encodeTrace(trace) : []);
     }
     await zip.end();
   });

@@ -1,5 +1,5 @@
-import { isRecording } from '../account/isRecording';
 import type { Database, Transaction } from '../database/database';
+import { findRunningSession } from '../recording/sessionRows';
 
 export class RecordingRunsError extends Error {
   constructor() {
@@ -13,7 +13,7 @@ export function longWrite<Result>(
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return database.write(async (tx) => {
-    if (await isRecording(tx)) throw new RecordingRunsError();
+    if (await findRunningSession(tx)) throw new RecordingRunsError();
     return work(tx);
   });
 }

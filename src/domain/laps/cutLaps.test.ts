@@ -41,6 +41,12 @@ const driveBlocks = (backsM: number[], from: Waypoint[] = [[-110, 0]]) =>
   driveRoute([...from, ...backsM.flatMap(roundBlock), [110, 0]], { speedMps: 20 });
 
 describe('timing', () => {
+  it('rounds a lap’s time once, so that equal laps read the same', () => {
+    const laps = timedLaps(driveLoops({ loops: 6, lapSeconds: 90.0003, rateHz: 10 }), startFinish);
+
+    expect(laps.map((lap) => lap.timeMs)).toEqual([90_000, 90_000, 90_000, 90_000, 90_000]);
+  });
+
   it('numbers the out-lap 0, marks it invalid, and times the laps after it', () => {
     expect(cut(driveLoops({ loops: 3 }))).toMatchObject([
       { number: 0, startMs: 0, invalidReason: 'outLap' },

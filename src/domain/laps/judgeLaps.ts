@@ -15,10 +15,9 @@ export interface MeasuredLap extends LapSpan {
 
 export function measureLap(survey: Survey, fromMs: number, toMs: number): MeasuredLap {
   const isInLap = (interval: Interval): boolean => interval.toMs > fromMs && interval.fromMs < toMs;
-  const startMs = Math.round(fromMs);
   return {
-    startMs,
-    timeMs: Math.round(toMs) - startMs,
+    startMs: Math.round(fromMs),
+    timeMs: Math.round(toMs - fromMs),
     distanceM: survey.odometerM(toMs) - survey.odometerM(fromMs),
     hasGap: survey.gaps.some(isInLap),
     hasStop: survey.stops.some(isInLap),

@@ -1,5 +1,6 @@
 import { median } from 'simple-statistics';
 import { distanceM, type GeoPoint } from '../geo';
+import type { Checkpoint } from '../longJob';
 import type { TimingLine } from '../timingLine';
 import { indexAtOrBefore } from '../traces/columns';
 import { positionAt } from '../traces/measures';
@@ -9,7 +10,7 @@ import { durationMsOf, type Trace } from '../traces/trace';
 import { beamAcrossPath, LEAST_HALF_WIDTH_M, lineAlong, type LineWithEnds } from './beam';
 import { cutLaps } from './cutLaps';
 import { isUsualDistance } from './judgeLaps';
-import { type CutLap, endMsOf } from './lap';
+import { type CutLap, endMsOf, timedLapsOf } from './lap';
 import { findPasses } from './passes';
 import { squareLine } from './squareLine';
 
@@ -36,6 +37,9 @@ interface Trial {
   laps: CutLap[];
 }
 
+/** Work that pauses between trials, so that its caller may let the UI draw. */
+type Search<Result> = Generator<void, Result>;
+
 /** Even steps could keep time with the laps and land on one spot; golden-ratio steps can't. */
 function spreadOut(timesMs: readonly number[]): readonly number[] {
   if (timesMs.length <= MOST_TRIALS) return timesMs;
@@ -44,17 +48,22 @@ function spreadOut(timesMs: readonly number[]): readonly number[] {
   });
 }
 
-function tryLinesAt(trace: Trace, timesMs: readonly number[], isImported: boolean): Trial[] {
-  return spreadOut(timesMs).flatMap((tMs) => {
+function* tryLinesAt(
+  trace: Trace,
+  timesMs: readonly number[],
+  isImported: boolean,
+): Search<Trial[]> {
+  const trials: Trial[] = [];
+  for (const tMs of spreadOut(timesMs)) {
+    yield;
     const beam = beamAcrossPath(trace, tMs);
-    if (!beam) return [];
+    if (!beam) continue;
     const line = lineAlong(beam);
-    const laps = cutLaps(trace, line, { lengthM: null, isImported }).filter(
-      (lap) => lap.number > 0,
-    );
+    const laps = timedLapsOf(cutLaps(trace, line, { lengthM: null, isImported }));
     const speedMps = trace.speedMps[indexAtOrBefore(trace.tMs, tMs)]!;
-    return laps.length > 0 ? [{ line, speedMps, laps }] : [];
-  });
+    if (laps.length > 0) trials.push({ line, speedMps, laps });
+  }
+  return trials;
 }
 
 /** Only whole laps count, or a line that the car crosses twice a lap would win. */
@@ -75,8 +84,8 @@ function lineFromGate(trace: Trace, gate: TimingLine): LineWithEnds | null {
   return beam && findPasses(trace, beam, true).length > 0 ? lineAlong(beam) : null;
 }
 
-function lineFromMarks(trace: Trace, lapMarksMs: readonly number[]): LineWithEnds | null {
-  const trials = tryLinesAt(trace, lapMarksMs, true);
+function* lineFromMarks(trace: Trace, lapMarksMs: readonly number[]): Search<LineWithEnds | null> {
+  const trials = yield* tryLinesAt(trace, lapMarksMs, true);
   return fastestOfMostPassed(
     trials,
     trials.flatMap((trial) => trial.laps),
@@ -90,14 +99,23 @@ function closesCircuit(trace: Trace, lap: CutLap): boolean {
   return distanceM(furtherOn(lap.startMs), furtherOn(endMsOf(lap))) <= LEAST_HALF_WIDTH_M;
 }
 
-function lineFromPath(trace: Trace): LineWithEnds | null {
+function* lineFromPath(trace: Trace): Search<LineWithEnds | null> {
   const onTrackMs = Array.from(trace.tMs).filter((_, i) => trace.speedMps[i]! >= ON_TRACK_MPS);
-  const trials = tryLinesAt(trace, onTrackMs, false);
-  const laps = trials.flatMap((trial) => trial.laps);
-  return fastestOfMostPassed(
-    trials,
-    laps.filter((lap) => closesCircuit(trace, lap)),
-  );
+  const trials = yield* tryLinesAt(trace, onTrackMs, false);
+  const wholeLaps: CutLap[][] = [];
+  for (const { laps } of trials) {
+    yield;
+    wholeLaps.push(laps.filter((lap) => closesCircuit(trace, lap)));
+  }
+  return fastestOfMostPassed(trials, wholeLaps.flat());
+}
+
+function* searchForLine(trace: Trace, hints: LineHints): Search<LineWithEnds | null> {
+  const fromGate = hints.gate && lineFromGate(trace, hints.gate);
+  if (fromGate) return fromGate;
+  const isLong = durationMsOf(trace) > LONG_TRACE_MS;
+  const thinned = thinTrace(trace, isLong ? SEARCH_STEP_MS.long : SEARCH_STEP_MS.usual);
+  return (yield* lineFromMarks(thinned, hints.lapMarksMs ?? [])) ?? (yield* lineFromPath(thinned));
 }
 
 /**
@@ -105,9 +123,23 @@ function lineFromPath(trace: Trace): LineWithEnds | null {
  * from its lap marks, else from the path. Null while the path hasn't closed.
  */
 export function suggestLine(trace: Trace, hints: LineHints = {}): LineWithEnds | null {
-  const fromGate = hints.gate && lineFromGate(trace, hints.gate);
-  if (fromGate) return fromGate;
-  const isLong = durationMsOf(trace) > LONG_TRACE_MS;
-  const thinned = thinTrace(trace, isLong ? SEARCH_STEP_MS.long : SEARCH_STEP_MS.usual);
-  return lineFromMarks(thinned, hints.lapMarksMs ?? []) ?? lineFromPath(thinned);
+  const search = searchForLine(trace, hints);
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
+}
+
+/** `suggestLine` as a long job, for a trace that may be hours long. */
+export async function suggestLineInSteps(
+  trace: Trace,
+  hints: LineHints,
+  checkpoint: Checkpoint,
+): Promise<LineWithEnds | null> {
+  const search = searchForLine(trace, hints);
+  let step = search.next();
+  while (!step.done) {
+    await checkpoint(1);
+    step = search.next();
+  }
+  return step.value;
 }

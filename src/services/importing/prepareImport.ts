@@ -5,7 +5,7 @@ import { cutLaps } from '../../domain/laps/cutLaps';
 import { timedLapsOf } from '../../domain/laps/lap';
 import { fitOf, givesLaps, type LayoutGeometry } from '../../domain/laps/layoutFit';
 import type { LineSetting } from '../../domain/laps/linePlan';
-import { suggestLine } from '../../domain/laps/suggestLine';
+import { suggestLineInSteps } from '../../domain/laps/suggestLine';
 import { createCheckpoint, type Checkpoint, type JobOptions } from '../../domain/longJob';
 import type { EventSummary } from '../../domain/summaries';
 import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
@@ -71,7 +71,7 @@ async function draftOf(
   checkpoint: Checkpoint,
 ): Promise<ImportDraft> {
   const places = await listPlaces(reader);
-  const suggestedLine = suggestLine(recording.trace, recording);
+  const suggestedLine = await suggestLineInSteps(recording.trace, recording, checkpoint);
   const cars = await listCars(reader);
   const nearby = await placesNear(recording.trace, places, checkpoint);
   const [best] = nearby;

@@ -3,8 +3,8 @@ import { timedLapsOf } from '../../domain/laps/lap';
 import { fitOf, givesLaps } from '../../domain/laps/layoutFit';
 import { lineAcrossTrace } from '../../domain/laps/lineAcrossTrace';
 import type { LineChoice, LinePlan, LineSetting } from '../../domain/laps/linePlan';
-import { suggestLine } from '../../domain/laps/suggestLine';
-import type { JobOptions } from '../../domain/longJob';
+import { suggestLineInSteps } from '../../domain/laps/suggestLine';
+import { createCheckpoint, type JobOptions } from '../../domain/longJob';
 import type { Lap } from '../../domain/rows';
 import { lineOf, type TimingLine } from '../../domain/timingLine';
 import { positionAt } from '../../domain/traces/measures';
@@ -53,7 +53,9 @@ export async function loadLineEdit(
   const layout = (await listPlaces(reader)).find((place) => place.id === layoutId)!;
   const fit = fitOf(trace, layout);
   const savedLaps = await listLaps(reader, sessionId);
-  const suggestedLine = givesLaps(fit) ? null : suggestLine(trace);
+  const suggestedLine = givesLaps(fit)
+    ? null
+    : await suggestLineInSteps(trace, {}, createCheckpoint());
   const setting = { trace, isImported: session.source !== 'live', layout, fit, suggestedLine };
   const otherSessionCount = (await listTracedSessions(reader, layoutId)).length - 1;
   const ownLine = ownLineOf(setting, savedLaps);

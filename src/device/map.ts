@@ -14,6 +14,8 @@ export interface NativeMapProps {
   zoom: number;
   /** Later lines lie on top. */
   lines: readonly MapLine[];
+  /** An edge for every line, which sets it off from the satellite picture. */
+  edgeColor: string;
   /** Called once the tiles are drawn, and so perhaps never. */
   onLoaded(): void;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { NativeMapProps } from '../../device/map';
 import { GridMap, type GridMapProps } from './GridMap';
 import { googleZoomOf } from './viewport';
@@ -12,6 +13,7 @@ interface TileMapProps extends GridMapProps {
 
 /** Google's map. The grid covers it until it has loaded, and stays if it doesn't. */
 export function TileMap({ NativeMap, ...grid }: TileMapProps): ReactElement {
+  const { colors } = useTheme();
   const [tiles, setTiles] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
 
   useEffect(() => {
@@ -27,6 +29,7 @@ export function TileMap({ NativeMap, ...grid }: TileMapProps): ReactElement {
           centre={grid.viewport.centre}
           zoom={googleZoomOf(grid.viewport)}
           lines={grid.lines}
+          edgeColor={colors.panel}
           onLoaded={() => setTiles('loaded')}
         />
       )}

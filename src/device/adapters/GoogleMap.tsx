@@ -8,19 +8,35 @@ function toLatLng({ lat, lon }: GeoPoint): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
+interface LineProps {
+  line: MapLine;
+  edgeColor: string;
+  zIndex: number;
+}
+
 // Memoised, or each step of a pinch would send thousands of points to the native side again.
-const Line = memo(function Line({ line, zIndex }: { line: MapLine; zIndex: number }) {
+const Line = memo(function Line({ line, edgeColor, zIndex }: LineProps): ReactElement {
+  const coordinates = line.points.map(toLatLng);
   return (
-    <Polyline
-      coordinates={line.points.map(toLatLng)}
-      strokeColors={[...line.colors]}
-      strokeWidth={line.width}
-      zIndex={zIndex}
-    />
+    <>
+      <Polyline coordinates={coordinates} strokeColor={edgeColor} strokeWidth={line.width + 2} />
+      <Polyline
+        coordinates={coordinates}
+        strokeColors={[...line.colors]}
+        strokeWidth={line.width}
+        zIndex={zIndex}
+      />
+    </>
   );
 });
 
-export function GoogleMap({ centre, zoom, lines, onLoaded }: NativeMapProps): ReactElement {
+export function GoogleMap({
+  centre,
+  zoom,
+  lines,
+  edgeColor,
+  onLoaded,
+}: NativeMapProps): ReactElement {
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
@@ -34,7 +50,7 @@ export function GoogleMap({ centre, zoom, lines, onLoaded }: NativeMapProps): Re
       style={StyleSheet.absoluteFill}
     >
       {lines.map((line, index) => (
-        <Line key={index} line={line} zIndex={index} />
+        <Line key={index} line={line} edgeColor={edgeColor} zIndex={index + 1} />
       ))}
     </MapView>
   );

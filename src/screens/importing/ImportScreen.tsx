@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ImportFailure } from '../../components/importing/ImportFailure';
 import { ImportSources } from '../../components/importing/ImportSources';
@@ -8,6 +8,7 @@ import { useImportDraft } from '../../hooks/importing/useImportDraft';
 import { ImportPreview } from './ImportPreview';
 
 function ImportSteps({ eventId }: { eventId?: string }): ReactElement {
+  const router = useRouter();
   const { importing } = useStrings();
   const { draft, failure, isPicking, progress, pick, cancel } = useImportDraft(eventId);
 
@@ -34,6 +35,11 @@ function ImportSteps({ eventId }: { eventId?: string }): ReactElement {
         onPress={pick}
       />
       <ImportSources />
+      <Button
+        variant="quiet"
+        label={importing.fromSpreadsheet}
+        onPress={() => router.push('/import-history')}
+      />
     </Screen>
   );
 }

@@ -51,6 +51,7 @@ export const importing = {
       detail: 'VBOX, RaceChrono, RaceBox, TrackAddict, AiM, Harry’s LapTimer and others',
     },
   },
+  fromSpreadsheet: 'Lap times in a spreadsheet?',
   reading: 'Reading GPS data',
   refusals,
   causes,

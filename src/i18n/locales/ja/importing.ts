@@ -16,6 +16,7 @@ export const importing: typeof english = {
       detail: 'VBOX、RaceChrono、RaceBox、TrackAddict、AiM、Harry’s LapTimer など',
     },
   },
+  fromSpreadsheet: '表計算ソフトのタイムを取り込む',
   reading: 'GPSデータを読み込み中',
   refusals: {
     unsupported: '対応していないファイルです',

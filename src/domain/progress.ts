@@ -57,6 +57,11 @@ export function seasonOf(date: string): number {
   return Number(date.slice(0, 4));
 }
 
+/** All their lap times in one list. Without a JIT, `concat` is many times faster than `flatMap`. */
+export function allLapTimesMs(driven: readonly Pick<EventLaps, 'lapTimesMs'>[]): number[] {
+  return ([] as number[]).concat(...driven.map(({ lapTimesMs }) => lapTimesMs));
+}
+
 /** The events oldest first. A personal best is faster than every event before it. */
 export function markPersonalBests<Event extends EventBest>(
   events: readonly Event[],
@@ -107,7 +112,7 @@ export function progressOf<Event extends EventLaps>(
     driven.map((event) => ({ ...event, bestLapMs: min(event.lapTimesMs) })),
   );
   const seasons = groupBySeason<Event>(events);
-  const lapTimesMs = events.flatMap((event) => event.lapTimesMs);
+  const lapTimesMs = allLapTimesMs(events);
   const fastestLapsMs = Array.from(new Float64Array(lapTimesMs).sort().subarray(0, bestCount));
   return {
     events,

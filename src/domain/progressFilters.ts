@@ -1,4 +1,4 @@
-import { type EventLaps, type Progress, progressOf, seasonOf } from './progress';
+import { allLapTimesMs, type EventLaps, type Progress, progressOf, seasonOf } from './progress';
 import { CONDITIONS, type Conditions } from './rows';
 
 /** An event at one layout, with the counted laps of each of its sessions. */
@@ -52,7 +52,7 @@ export function filterChoicesOf(events: readonly DrivenEvent[]): FilterChoices {
 
 function inConditions(event: DrivenEvent, wanted: Conditions | null): ShownEvent {
   const sessions = event.sessions.filter(({ conditions }) => !wanted || conditions === wanted);
-  return { ...event, sessions, lapTimesMs: sessions.flatMap((session) => session.lapTimesMs) };
+  return { ...event, sessions, lapTimesMs: allLapTimesMs(sessions) };
 }
 
 /** Progress over the laps that the filters show, or null if they show none. */

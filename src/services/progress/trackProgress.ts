@@ -22,18 +22,22 @@ async function listDrivenEvents(reader: Reader, layoutId: string): Promise<Drive
   // A row for each session: one for each lap takes several times as long to bring out of SQLite.
   const sessions = await reader.query
     .selectFrom('events')
-    .crossJoin('countedLaps as laps')
-    .whereRef('laps.eventId', '=', 'events.id')
-    .where('layoutId', '=', layoutId)
-    .groupBy('sessionId')
+    .innerJoin('shownSessions as sessions', 'sessions.eventId', 'events.id')
     .select(['eventId', 'date', 'carId', 'conditions'])
-    .select(({ fn }) => fn<string>('json_group_array', ['timeMs']).as('lapTimes'))
+    .select(({ selectFrom }) =>
+      selectFrom('countedLaps')
+        .select(({ fn }) => fn<string | null>('group_concat', ['timeMs']).as('times'))
+        .whereRef('sessionId', '=', 'sessions.id')
+        .as('lapTimes'),
+    )
+    .where('layoutId', '=', layoutId)
     .execute();
 
   const events = new Map<string, DrivenEvent>();
   for (const { eventId: id, date, carId, conditions, lapTimes } of sessions) {
+    if (lapTimes === null) continue;
     const event = events.get(id) ?? { id, date, car: carsById.get(carId) ?? null, sessions: [] };
-    event.sessions.push({ conditions, lapTimesMs: JSON.parse(lapTimes) });
+    event.sessions.push({ conditions, lapTimesMs: JSON.parse(`[${lapTimes}]`) });
     events.set(id, event);
   }
   return [...events.values()];

@@ -4,7 +4,7 @@ export const account = {
     'Time laps with your phone or import them from a camera or logger, and watch yourself get faster. Free, with no ads.',
   data: {
     phone: { title: 'Stays on your phone', detail: 'GPS traces and video' },
-    account: { title: 'Syncs to your account', detail: 'Tracks, lap times, garage and notes' },
+    account: { title: 'Syncs to your account', detail: 'Tracks, times, cars, setups and notes' },
     shared: { title: 'Public only if you choose', detail: 'Your name, tracks, dates and times' },
   },
   signIn: 'Sign in with Google',

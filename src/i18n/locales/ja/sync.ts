@@ -56,7 +56,7 @@ export const sync: typeof english = {
     mods: 'カスタム',
     consumables: '消耗品',
     events: '走行会',
-    setups: 'セットアップ',
+    setups: 'セッティング',
     sessions: 'セッション',
     laps: 'ラップ',
   },

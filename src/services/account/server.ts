@@ -1,4 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
+import { z } from 'zod';
+import { createCheckpoint } from '../../domain/longJob';
 import {
   pullReply,
   pushReply,
@@ -10,12 +12,15 @@ import {
   type ShareRequest,
   type SignInReply,
 } from '../../domain/wire';
+import { inBatches } from '../database/batches';
 import { asServerError } from './serverError';
 
 const TIMEOUT_MS = 20_000;
 /** A paddock's weak signal: 80 kbit/s. */
 const SLOW_LINK_BYTES_PER_MS = 10;
 const FULL_PAGE_BYTES = 1_000_000;
+
+const uncheckedPushReply = z.object({ results: z.array(z.unknown()) });
 
 export interface ServerSettings {
   serverUrl: string;
@@ -43,6 +48,17 @@ function timeoutMsFor(bytes: number): number {
   return TIMEOUT_MS + Math.round(bytes / SLOW_LINK_BYTES_PER_MS);
 }
 
+/** A little at a time, since checking 20,000 results at once would freeze the screen. */
+async function parsePushReply(data: unknown): Promise<PushReply> {
+  const checkpoint = createCheckpoint();
+  const results: PushReply['results'] = [];
+  for (const batch of inBatches(uncheckedPushReply.parse(data).results)) {
+    await checkpoint(0);
+    results.push(...pushReply.shape.results.parse(batch));
+  }
+  return { results };
+}
+
 function driverRoutes(http: AxiosInstance): DriverServer {
   return {
     async push({ json, bytes }, signal) {
@@ -53,7 +69,7 @@ function driverRoutes(http: AxiosInstance): DriverServer {
         // The default would parse the whole text again, to check it.
         transformRequest: [],
       });
-      return pushReply.parse(data);
+      return parsePushReply(data);
     },
     async pull(since, signal) {
       const timeout = timeoutMsFor(FULL_PAGE_BYTES);

@@ -11,7 +11,7 @@ interface ActionTileProps {
 
 export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card label={label} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={26} color="brandInk" />
       <Text variant="label" isCentred>
         {label}

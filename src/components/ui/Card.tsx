@@ -7,10 +7,12 @@ import { Tappable } from './Tappable';
 interface CardProps {
   children: ReactNode;
   onPress?(): void;
+  /** What a screen reader calls a card that can be tapped. Left out, it reads the content. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps): ReactElement {
+export function Card({ children, onPress, label, style }: CardProps): ReactElement {
   const { colors } = useTheme();
   const look = [
     styles.card,
@@ -19,7 +21,7 @@ export function Card({ children, onPress, style }: CardProps): ReactElement {
   ];
   if (!onPress) return <View style={look}>{children}</View>;
   return (
-    <Tappable onPress={() => onPress()} style={look}>
+    <Tappable aria-label={label} onPress={() => onPress()} style={look}>
       {children}
     </Tappable>
   );

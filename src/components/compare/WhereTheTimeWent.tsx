@@ -13,24 +13,23 @@ import { moveCursor, type Cursor } from '../charts/cursor';
 import { lookOf } from '../charts/lapLooks';
 import { Banner, ListRow, Row, RowGroup, Tappable, Text } from '../ui';
 
-function causesOf(loss: CornerLoss, units: UnitSystem, { compare }: Strings): string | null {
-  const { brakedEarlierM, apexSlowerMps, exitSlowerMps } = loss;
-  const speed = (mps: number): string => formatAmount(mps, SPEED_UNITS[units]);
-  const clauses: string[] = [];
-  if (brakedEarlierM !== null) {
-    clauses.push(
-      compare.braked(formatAmount(brakedEarlierM, DISTANCE_UNITS[units]), brakedEarlierM > 0),
-    );
-  }
-  if (apexSlowerMps !== null) clauses.push(compare.atApex(speed(apexSlowerMps), apexSlowerMps > 0));
-  if (exitSlowerMps !== null) clauses.push(compare.atExit(speed(exitSlowerMps), exitSlowerMps > 0));
-  return clauses.length > 0 ? compare.sentence(clauses) : null;
+function causesOf(loss: CornerLoss, units: UnitSystem, { compare }: Strings): string {
+  const [distance, speed] = [DISTANCE_UNITS[units], SPEED_UNITS[units]];
+  const measures = [
+    { amount: loss.brakedEarlierM, unit: distance, say: compare.braked },
+    { amount: loss.apexSlowerMps, unit: speed, say: compare.atApex },
+    { amount: loss.exitSlowerMps, unit: speed, say: compare.atExit },
+    { amount: loss.lineShorterM, unit: distance, say: compare.line },
+  ];
+  const clauses = measures.flatMap(({ amount, unit, say }) => {
+    return amount === null ? [] : [say(formatAmount(amount, unit), amount > 0)];
+  });
+  return clauses.length > 0 ? compare.sentence(clauses) : compare.noOneCause;
 }
 
 function CornerCost({ loss, units }: { loss: CornerLoss; units: UnitSystem }): ReactElement {
   const strings = useStrings();
   const { compare } = strings;
-  const causes = causesOf(loss, units, strings);
   return (
     <>
       <Row style={styles.spread}>
@@ -39,11 +38,10 @@ function CornerCost({ loss, units }: { loss: CornerLoss; units: UnitSystem }): R
           {compare.seconds(formatGap(loss.lostMs, 2))}
         </Text>
       </Row>
-      {causes && (
-        <Text variant="detail" color="inkSoft">
-          {causes}
-        </Text>
-      )}
+
+      <Text variant="detail" color="inkSoft">
+        {causesOf(loss, units, strings)}
+      </Text>
     </>
   );
 }

@@ -48,6 +48,30 @@ it('measures a timid corner as earlier braking, a slower apex and a slower exit'
   expect(loss!.exitSlowerMps).toBeGreaterThan(0.5);
 });
 
+it('puts time lost at unchanged speed down to a longer line', () => {
+  const comparison = compareLaps([flyingLap()]);
+  const [reference] = comparison.laps;
+  const wide = {
+    ...reference!,
+    elapsedMs: reference!.elapsedMs.map((ms) => ms * 1.05),
+    deltaMs: reference!.elapsedMs.map((ms) => ms * 0.05),
+  };
+
+  const [loss] = costliestCorners(
+    { ...comparison, laps: [reference!, wide] },
+    findCorners(comparison),
+    1,
+  );
+
+  expect(loss!.lineShorterM).toBeCloseTo(-0.05 * (loss!.corner.endM - loss!.corner.startM), 0);
+});
+
+it('does not blame the line for a corner that was only slow', () => {
+  const [loss] = lossesOf(flyingLap({ mistakes: [losing(500, 1)] }));
+
+  expect(loss!.lineShorterM).toBeNull();
+});
+
 it('says nothing of braking or the exit at 1 Hz', () => {
   const [loss] = lossesOf(flyingLap({ rateHz: 1, mistakes: [losing(500, 1)] }));
 

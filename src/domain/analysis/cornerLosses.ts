@@ -4,7 +4,9 @@ import type { Corner } from './corners';
 
 const CORNERS_LISTED = 3;
 /** Smaller differences than these are within the error of GPS. */
-const LEAST = { fineLossMs: 30, coarseLossMs: 100, brakingM: 5, speedMps: 0.5 };
+const LEAST = { fineLossMs: 30, coarseLossMs: 100, metres: 5, speedMps: 0.5 };
+/** Two receivers can disagree on a distance by this much. */
+const DISTANCE_DOUBT_SHARE = 0.02;
 const BRAKING_G = -0.25;
 const APEX_REACH_MS = 1000;
 
@@ -18,6 +20,8 @@ export interface CornerLoss {
   apexSlowerMps: number | null;
   /** Negative is faster. */
   exitSlowerMps: number | null;
+  /** Negative is a longer line. */
+  lineShorterM: number | null;
 }
 
 /** Where the hardest braking between two points reached half its force. Null without braking. */
@@ -35,6 +39,15 @@ function apexSpeedMps({ speedMps, elapsedMs }: AlignedLap, apex: number): number
   const first = indexAtOrBefore(elapsedMs, elapsedMs[apex]! - APEX_REACH_MS);
   const last = indexAtOrBefore(elapsedMs, elapsedMs[apex]! + APEX_REACH_MS);
   return speedMps[indexOfLowest(speedMps, first, last)]!;
+}
+
+/** From speed and time, which a wandering position doesn't lengthen. */
+function drivenM({ speedMps, elapsedMs }: AlignedLap, first: number, last: number): number {
+  let metres = 0;
+  for (let i = first; i < last; i += 1) {
+    metres += (speedMps[i]! * (elapsedMs[i + 1]! - elapsedMs[i]!)) / 1000;
+  }
+  return metres;
 }
 
 /** The corners, at most three, that cost a lap most against the reference, worst first. */
@@ -57,6 +70,8 @@ export function costliestCorners(
 
   const lossIn = (corner: Corner): CornerLoss => {
     const [start, apex] = [pointAt(corner.startM), pointAt(corner.apexM)];
+    const end = pointAt(corner.endM);
+    const leastLineM = Math.max(LEAST.metres, (corner.endM - corner.startM) * DISTANCE_DOUBT_SHARE);
     const brakingM = (of: AlignedLap): number | null => {
       const point = brakingPoint(of, start, apex);
       return point === null ? null : point * stepM;
@@ -64,10 +79,11 @@ export function costliestCorners(
     const exitMps = (of: AlignedLap): number => of.speedMps[pointAt(corner.exitM)]!;
     return {
       corner,
-      lostMs: Math.round(lap.deltaMs[pointAt(corner.endM)]! - lap.deltaMs[start]!),
-      brakedEarlierM: isFine ? shortfall(brakingM, LEAST.brakingM) : null,
+      lostMs: Math.round(lap.deltaMs[end]! - lap.deltaMs[start]!),
+      brakedEarlierM: isFine ? shortfall(brakingM, LEAST.metres) : null,
       apexSlowerMps: shortfall((of) => apexSpeedMps(of, apex), LEAST.speedMps),
       exitSlowerMps: isFine ? shortfall(exitMps, LEAST.speedMps) : null,
+      lineShorterM: isFine ? shortfall((of) => drivenM(of, start, end), leastLineM) : null,
     };
   };
 

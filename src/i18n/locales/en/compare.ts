@@ -11,6 +11,7 @@ export const compare = {
   nothingTitle: 'No laps to compare yet',
   nothingMessage:
     'Record or import a session at this layout. Typed times have no trace, and traces stay on the phone that made them.',
+  importSession: 'Import a session',
 
   view: 'View',
   views: { overlay: 'Overlay', sideBySide: 'Side by side' },
@@ -33,5 +34,8 @@ export const compare = {
     `${speed} ${isSlower ? 'slower' : 'faster'} at the apex`,
   atExit: (speed: string, isSlower: boolean): string =>
     `${speed} ${isSlower ? 'slower' : 'faster'} at the exit`,
+  line: (distance: string, isShorter: boolean): string =>
+    `${distance} ${isShorter ? 'shorter' : 'longer'} line`,
+  noOneCause: 'No single cause stands out.',
   sentence: (clauses: readonly string[]): string => `${clauses.join(', ')}.`,
 };

@@ -13,6 +13,7 @@ export const compare: typeof english = {
   nothingTitle: '比較できるラップがまだありません',
   nothingMessage:
     'このレイアウトでセッションを記録するかインポートしてください。手入力のタイムには軌跡がなく、軌跡は記録した端末にのみ残ります。',
+  importSession: 'セッションをインポート',
 
   view: '表示',
   views: { overlay: '重ねる', sideBySide: '並べる' },
@@ -32,5 +33,7 @@ export const compare: typeof english = {
   braked: (distance, isEarlier) => `ブレーキ開始が${distance}${isEarlier ? '手前' : '奥'}`,
   atApex: (speed, isSlower) => `エイペックスで${speed}${isSlower ? '遅い' : '速い'}`,
   atExit: (speed, isSlower) => `立ち上がりで${speed}${isSlower ? '遅い' : '速い'}`,
+  line: (distance, isShorter) => `走行ラインが${distance}${isShorter ? '短い' : '長い'}`,
+  noOneCause: '目立った原因はありません。',
   sentence: (clauses) => `${clauses.join('、')}。`,
 };

@@ -41,7 +41,7 @@ export function LapGraph({ cursor, units, height, ...plot }: LapGraphProps): Rea
 
   return (
     <View>
-      <Row aria-hidden gap="hair">
+      <Row aria-hidden gap="none">
         <Text variant="caption" color="inkSoft" numberOfLines={1} style={styles.title}>
           {channel.title}
         </Text>
@@ -61,7 +61,7 @@ export function LapGraph({ cursor, units, height, ...plot }: LapGraphProps): Rea
             />
           </Row>
         ))}
-        <Text variant="caption" color="inkSoft">
+        <Text variant="caption" color="inkSoft" style={styles.unit}>
           {channel.symbol}
         </Text>
       </Row>
@@ -76,5 +76,6 @@ export function LapGraph({ cursor, units, height, ...plot }: LapGraphProps): Rea
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  letter: { marginLeft: space.hair },
+  unit: { marginLeft: space.hair },
+  letter: { marginLeft: space.tight },
 });

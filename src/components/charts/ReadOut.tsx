@@ -11,8 +11,9 @@ import type { Cursor } from './cursor';
 // Of React Native's views, only a TextInput can be given new text from the UI thread.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-/** A little over Space Mono's advance. The width is fixed, so that no new figure needs a layout. */
-const CHARACTER_WIDTH = typeSize.detail * 0.68;
+/** Space Mono's advance. The width is fixed, so that no new figure needs a layout. */
+const CHARACTER_WIDTH = typeSize.detail * 0.612;
+const CARET_WIDTH = 3;
 
 interface ReadOutProps {
   values: Column;
@@ -37,6 +38,8 @@ export function ReadOut({
     return { text, defaultValue: text };
   });
 
+  const width = Math.ceil(figure.characters * CHARACTER_WIDTH) + CARET_WIDTH;
+
   return (
     <AnimatedTextInput
       aria-hidden
@@ -44,7 +47,7 @@ export function ReadOut({
       allowFontScaling={false}
       testID={testID}
       animatedProps={animatedProps}
-      style={[styles.figure, { color: colors[color], width: figure.characters * CHARACTER_WIDTH }]}
+      style={[styles.figure, { color: colors[color], width }]}
     />
   );
 }

@@ -7,7 +7,7 @@ import { Card, Column, Row, Section, Text } from '../ui';
 import { LapKey } from './LapKey';
 
 export function SectorTable({ laps }: { laps: readonly AnalysedLap[] }): ReactElement | null {
-  const { compare, session } = useStrings();
+  const { common, compare, session } = useStrings();
   const referenceMs = laps[0]!.sectorsMs;
   if (!referenceMs) return null;
 
@@ -17,6 +17,7 @@ export function SectorTable({ laps }: { laps: readonly AnalysedLap[] }): ReactEl
         {laps.map((lap, index) => (
           <Row key={lap.id} accessible>
             <LapKey lapIndex={index} />
+            {!lap.sectorsMs && <Text color="inkSoft">{common.none}</Text>}
             {lap.sectorsMs?.map((timeMs, sector) => {
               const gapMs = timeMs - referenceMs[sector]!;
               return (

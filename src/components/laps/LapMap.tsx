@@ -1,12 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { extent } from 'simple-statistics';
 import type { AnalysedLap, LapAnalysis } from '../../domain/analysis/analyseLaps';
-import { valueAt } from '../../domain/analysis/cursor';
 import type { UnitSystem } from '../../domain/units';
 import type { Cursor } from '../charts/cursor';
 import { SpeedLegend } from '../map/SpeedLegend';
 import { TrackMap } from '../map/TrackMap';
-import type { MapPath } from '../map/useDrawnPaths';
 import { Column } from '../ui';
 
 /** What every view of analysed laps is given. */
@@ -18,49 +16,34 @@ export interface LapViewProps {
 }
 
 interface LapMapProps extends LapViewProps {
-  paths: readonly MapPath[];
-  height: number;
-}
-
-/** Lines with the corners numbered. */
-export function LapMap({ analysis, cursor, isOnline, ...map }: LapMapProps): ReactElement {
-  const marks = useMemo(() => {
-    const { lat, lon } = analysis.laps[0]!;
-    return analysis.corners.map(({ number, apexM }) => {
-      const share = apexM / analysis.lengthM;
-      return { label: `${number}`, point: { lat: valueAt(lat, share), lon: valueAt(lon, share) } };
-    });
-  }, [analysis]);
-
-  return <TrackMap {...map} marks={marks} cursor={cursor.share} isGridOnly={!isOnline} />;
-}
-
-interface SmallLapMapProps extends LapViewProps {
   lap: AnalysedLap;
   height: number;
+  /** A slim legend in place of the map's own footer. */
+  isCompact: boolean;
 }
 
-/** One lap's line by speed, where there is no room for corner numbers. */
-export function SmallLapMap({
+/** One lap's line, coloured by speed. */
+export function LapMap({
   lap,
   height,
+  isCompact,
   cursor,
   units,
   isOnline,
-}: SmallLapMapProps): ReactElement {
+}: LapMapProps): ReactElement {
   const paths = useMemo(() => [lap], [lap]);
   const [slowestMps, fastestMps] = useMemo(() => extent(Array.from(lap.speedMps)), [lap]);
   return (
     <Column gap="hair">
       <TrackMap
-        isCompact
+        isCompact={isCompact}
         paths={paths}
         height={height}
         cursor={cursor.share}
         units={units}
         isGridOnly={!isOnline}
       />
-      <SpeedLegend speeds={{ slowestMps, fastestMps }} units={units} />
+      {isCompact && <SpeedLegend speeds={{ slowestMps, fastestMps }} units={units} />}
     </Column>
   );
 }

@@ -37,6 +37,7 @@ export function LapRow(props: LapRowProps): ReactElement {
   const sectors = (sectorsMs ?? []).map(
     (ms, i) => `${session.sector(i + 1)} ${formatSectorTime(ms)}`,
   );
+  const Figures = onChoose ? Tappable : Row;
   const timeColor = lap.valid ? 'ink' : 'inkSoft';
   const borderColor = isChosen ? colors.brandInk : colors.hairline;
 
@@ -46,11 +47,11 @@ export function LapRow(props: LapRowProps): ReactElement {
       align="stretch"
       style={[styles.row, { backgroundColor: colors.panel, borderColor }]}
     >
-      <Tappable
-        role={onChoose ? 'button' : 'listitem'}
+      <Figures
+        accessible
         aria-label={[name, time, gap, verdict, ...sectors].filter(Boolean).join(', ')}
         aria-selected={isChosen}
-        onPress={() => onChoose?.(lap.id)}
+        onPress={onChoose && (() => onChoose(lap.id))}
         style={styles.lap}
       >
         <Text variant="label" color="inkSoft" style={styles.name}>
@@ -78,7 +79,7 @@ export function LapRow(props: LapRowProps): ReactElement {
             </Text>
           )}
         </Column>
-      </Tappable>
+      </Figures>
       <Tappable
         role="switch"
         aria-label={session.lapIsValid(name)}

@@ -4,13 +4,13 @@ import { useChannels } from '../charts/channels';
 import { GraphStack } from '../charts/GraphStack';
 import { Column } from '../ui';
 import { LapVideo } from '../video/LapVideo';
-import { LapMap, SmallLapMap, type LapViewProps } from './LapMap';
+import { LapMap, type LapViewProps } from './LapMap';
 
 /** How the height is shared out. RPM and each G have one part. */
-const PARTS = { video: 4, mapUnderVideo: 2.2, mapAlone: 4, speed: 1.7 };
-/** What titles, rulers, the map's legend and the gaps between them take. */
-const TRIMMINGS_HEIGHT = 230;
-const LEAST_PART_HEIGHT = 44;
+const PARTS = { video: 4, mapUnderVideo: 2.6, mapAlone: 4, speed: 1.7 };
+/** What the rulers, the map's legend and the gaps take, and each graph's title. */
+const TRIMMINGS = { shared: 125, eachGraph: 24 };
+const LEAST_PART_HEIGHT = 36;
 
 interface LapTelemetryProps extends LapViewProps {
   footage: readonly Footage[];
@@ -26,7 +26,8 @@ export function LapTelemetry({ footage, height, ...view }: LapTelemetryProps): R
   const smallGraphs = lap.rpm ? [rpm, gLat, gLon] : [gLat, gLon];
   const mapParts = hasVideo ? PARTS.mapUnderVideo : PARTS.mapAlone;
   const allParts = (hasVideo ? PARTS.video : 0) + mapParts + PARTS.speed + smallGraphs.length;
-  const part = Math.max(LEAST_PART_HEIGHT, Math.floor((height - TRIMMINGS_HEIGHT) / allParts));
+  const room = height - TRIMMINGS.shared - TRIMMINGS.eachGraph * (1 + smallGraphs.length);
+  const part = Math.max(LEAST_PART_HEIGHT, Math.floor(room / allParts));
   const graphs = [
     { channel: speed, height: Math.round(PARTS.speed * part) },
     ...smallGraphs.map((channel) => ({ channel, height: part })),
@@ -43,11 +44,7 @@ export function LapTelemetry({ footage, height, ...view }: LapTelemetryProps): R
           height={PARTS.video * part}
         />
       )}
-      {hasVideo ? (
-        <SmallLapMap {...view} lap={lap} height={mapParts * part} />
-      ) : (
-        <LapMap {...view} paths={analysis.laps} height={mapParts * part} />
-      )}
+      <LapMap {...view} lap={lap} height={mapParts * part} isCompact={hasVideo} />
       <GraphStack analysis={analysis} graphs={graphs} cursor={cursor} units={units} />
     </Column>
   );

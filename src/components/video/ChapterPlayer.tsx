@@ -67,7 +67,8 @@ export function ChapterPlayer(props: ChapterPlayerProps): ReactElement {
   );
   useEventListener(player, 'sourceLoad', seekToCursor);
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    if (heldBy.get() !== 'video') return;
+    // A finger takes the cursor before React hears of it, and Play seeks only once React has.
+    if (heldBy.get() !== 'video' || holder !== 'video') return;
     if (isLeading) leadCursor(currentTime);
     else keepUp(player, currentTime, cursorSeconds());
   });

@@ -3,6 +3,8 @@ import type { CursorHolder } from '../charts/cursor';
 
 export const TIME_UPDATE_MS = 100;
 const SCRUBBING_TOLERANCE_SECONDS = 0.5;
+/** An iPhone drops a seek to the very time that a loose seek is still heading for. */
+const NUDGE_SECONDS = 0.001;
 const CATCH_UP = { mostSeconds: 2, mostRateChange: 0.5 };
 
 export function preparePlayer(player: VideoPlayer, isMuted: boolean): void {
@@ -20,7 +22,7 @@ export function handOver(player: VideoPlayer, holder: CursorHolder, seconds: num
   player.pause();
   player.scrubbingModeOptions = { scrubbingModeEnabled: holder === 'finger' };
   player.seekTolerance = { toleranceBefore: tolerance, toleranceAfter: tolerance };
-  seek(player, seconds);
+  seek(player, seconds + NUDGE_SECONDS);
   if (holder === 'video') player.play();
 }
 

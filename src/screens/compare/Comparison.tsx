@@ -90,7 +90,7 @@ export function Comparison({
       </Column>
       <View style={[styles.part, { backgroundColor: colors.canvas }]}>
         {mode === 'overlay' ? (
-          <OverlayMap {...view} isOnline={isOnline} />
+          <OverlayMap {...view} isOnline={isOnline} lapIndex={lapIndex} />
         ) : (
           <SideBySideStage {...view} isOnline={isOnline} lapIndex={lapIndex} />
         )}

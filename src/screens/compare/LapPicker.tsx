@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AgainstBestButton } from '../../components/compare/AgainstBestButton';
@@ -48,6 +49,7 @@ export function LapPicker({
   onChoose: ChooseLaps;
 }): ReactElement {
   const { compare } = useStrings();
+  const router = useRouter();
   const insets = useSafeAreaInsets();
   const picker = useLapPicker(chosen);
   const { picked } = picker;
@@ -60,7 +62,9 @@ export function LapPicker({
         icon="git-compare-outline"
         title={compare.nothingTitle}
         message={compare.nothingMessage}
-      />
+      >
+        <Button label={compare.importSession} onPress={() => router.push('/import')} />
+      </EmptyState>
     );
   }
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { LapKey } from '../../components/compare/LapKey';
-import { SmallLapMap, type LapViewProps } from '../../components/laps/LapMap';
+import { LapMap, type LapViewProps } from '../../components/laps/LapMap';
 import { Column, Row, Text } from '../../components/ui';
 import { LapVideo } from '../../components/video/LapVideo';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { Footage } from '../../domain/analysis/footage';
 import { useFootage } from '../../hooks/analysis/useFootage';
 
-const PANE_HEIGHT = 120;
+const PANE_HEIGHT = 112;
 
 interface PaneProps extends LapViewProps {
   lapIndex: number;
@@ -34,7 +34,7 @@ function Pane({ lapIndex, chapters, isLeading, ...view }: PaneProps): ReactEleme
           height={PANE_HEIGHT}
         />
       ) : (
-        <SmallLapMap {...view} lap={lap} height={PANE_HEIGHT} />
+        <LapMap {...view} isCompact lap={lap} height={PANE_HEIGHT} />
       )}
     </Column>
   );

@@ -13,7 +13,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnits } from '../../hooks/useUnits';
 
 /** The screen's header, and the row that names the lap. */
-const HEADINGS_HEIGHT = 120;
+const HEADINGS_HEIGHT = 132;
 
 interface ChosenLapProps {
   tracedLaps: readonly LoggedLap[];

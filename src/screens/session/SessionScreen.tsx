@@ -46,7 +46,7 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
         options={{
           title:
             session.source === 'manual'
-              ? common.sources.manual
+              ? text.typedTitle
               : text.title(common.time(session.startedAt)),
           headerRight: () => (
             <IconButton icon="create-outline" label={text.editTitle} onPress={editNotes} />
@@ -56,7 +56,9 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
         }}
       />
       {progress !== null && (
-        <JobProgress label={text.video.relinking} fraction={progress} onCancel={cancel} />
+        <Column style={styles.job}>
+          <JobProgress label={text.video.relinking} fraction={progress} onCancel={cancel} />
+        </Column>
       )}
       <FlashList
         ref={list}
@@ -77,6 +79,7 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
             onSetValid={laps.setValid}
           />
         )}
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           <Column gap="base">
             <ChosenLap tracedLaps={detail.traced.laps} laps={laps} video={video} />
@@ -93,5 +96,7 @@ export function SessionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  job: { padding: space.base },
+  footer: { paddingTop: space.tight },
   summary: { paddingBottom: space.tight },
 });

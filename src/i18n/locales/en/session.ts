@@ -1,5 +1,6 @@
 export const session = {
   title: (time: string): string => `${time} session`,
+  typedTitle: 'Session',
   editTitle: 'Conditions and notes',
   conditionsUnset: 'Not set',
 

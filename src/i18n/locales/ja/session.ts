@@ -2,6 +2,7 @@ import type { session as english } from '../en/session';
 
 export const session: typeof english = {
   title: (time) => `${time} のセッション`,
+  typedTitle: 'セッション',
   editTitle: '路面とメモ',
   conditionsUnset: '未設定',
 

@@ -5,6 +5,7 @@ import { createPhoneDevice } from '../../src/device/adapters/createPhoneDevice';
 import { defineGpsTask } from '../../src/device/adapters/gps';
 import { views } from '../../src/device/adapters/views';
 import { createServices } from '../../src/services/createServices';
+import { watchForDemoDriver } from '../demo/demoDriver';
 import { GpsSourceControls, SignalControl } from '../panel/Controls';
 import { WithDevPanel } from '../panel/WithDevPanel';
 import { PORTS } from '../ports';
@@ -35,6 +36,7 @@ const gps = eitherGps(async () => {
 const device = { ...phone, gps, connectivity, googleSignIn: createTestLogin(chooseInAlert) };
 const serverUrl = `http://${hostname}:${PORTS.server}`;
 const services = createServices(device, { serverUrl, transport });
+watchForDemoDriver(services);
 const { recorder } = services;
 
 defineGpsTask(recorder.receive);

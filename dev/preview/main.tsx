@@ -11,6 +11,7 @@ import { storage } from '../../src/device/adapters/storage';
 import { system } from '../../src/device/adapters/system';
 import type { Device } from '../../src/device/Device';
 import { createServices } from '../../src/services/createServices';
+import { watchForDemoDriver } from '../demo/demoDriver';
 import { CarControls, NotificationDrawer, SignalControl } from '../panel/Controls';
 import { WithDevPanel } from '../panel/WithDevPanel';
 import { PORTS } from '../ports';
@@ -70,6 +71,7 @@ const device: Device = {
 
 device.appearance.follow('system');
 const services = createServices(device, { serverUrl, transport });
+watchForDemoDriver(services);
 const views = { DatePicker: BrowserDatePicker, Map: null };
 
 void Promise.all([

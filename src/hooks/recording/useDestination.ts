@@ -36,6 +36,12 @@ export function useDestination(paddock: Paddock, position: GeoPoint | null): Des
   const carId = chosenCarId === undefined ? suggestCarId(paddock, layoutId) : chosenCarId;
   const defaultTrackName = recording.unnamedTrack(common.date(paddock.today));
 
+  function destination(): Destination {
+    if (layoutId) return { kind: 'layout', layoutId, carId };
+    if (trackName.trim()) return { kind: 'typedTrack', trackName: trackName.trim(), carId };
+    return { kind: 'newTrack', trackName: defaultTrackName, carId, isGuess };
+  }
+
   return {
     layoutId,
     isLocating: isGuess && !layoutId && !position && paddock.places.length > 0,
@@ -45,9 +51,7 @@ export function useDestination(paddock: Paddock, position: GeoPoint | null): Des
     hasEventToday: paddock.todaysEvents.some(
       (event) => event.layoutId === layoutId && event.carId === carId,
     ),
-    destination: layoutId
-      ? { kind: 'layout', layoutId, carId }
-      : { kind: 'newTrack', trackName: trackName.trim() || defaultTrackName, carId, isGuess },
+    destination: destination(),
     chooseLayout,
     nameTrack(name) {
       chooseLayout(null);

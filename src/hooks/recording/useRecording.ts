@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import type { LiveRecording } from '../../domain/liveRecording';
-import type { PreferenceValues } from '../../services/preferences';
 
 /** Changes with every fix. */
 export function useRecording(): LiveRecording | null {
@@ -29,8 +28,4 @@ export function useReturnToRecording(): void {
 export function useScreenKeptAwake(): void {
   const { keepAwake } = useServices().device;
   useEffect(() => keepAwake.hold(), [keepAwake]);
-}
-
-export function useDrivingOptions(): Pick<PreferenceValues, 'speaksLapTimes' | 'hidesTimes'> {
-  return useStore(useServices().preferences.store);
 }

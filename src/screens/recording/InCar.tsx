@@ -8,7 +8,7 @@ import { Column, IconButton, Row, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { LiveRecording } from '../../domain/liveRecording';
 import { useGpsSignal } from '../../hooks/recording/useGps';
-import { useDrivingOptions } from '../../hooks/recording/useRecording';
+import { usePhoneSettings } from '../../hooks/settings/useSettings';
 import { useUnits } from '../../hooks/useUnits';
 import { space } from '../../theme';
 import { InCarBanner } from './InCarBanner';
@@ -24,7 +24,7 @@ export function InCar({ live, isStopping, onStop }: InCarProps): ReactElement {
   const { common, recording } = useStrings();
   const router = useRouter();
   const { units } = useUnits();
-  const { hidesTimes } = useDrivingOptions();
+  const { hidesTimes } = usePhoneSettings();
   const signal = useGpsSignal(live.gps);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;

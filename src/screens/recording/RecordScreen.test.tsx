@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { driveLaps, driveLoops } from '../../../test/driving';
+import { tap } from '../../../test/gestures';
 import { givenCar, givenEvent, givenLayout } from '../../../test/logbook';
 import { openApp } from '../../../test/openApp';
 import {
@@ -17,7 +18,7 @@ import type { GpsFix } from '../../device/recording';
 const fourLoops = phoneFixes(driveLoops({ loops: 4, lapSeconds: 90 }));
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name, disabled: false });
-const tap = async (name: string | RegExp) => userEvent.press(await button(name));
+const tapStart = async () => userEvent.press(await button('Start'));
 const holdStop = async () =>
   userEvent.longPress(await button('Stop recording'), { duration: 1500 });
 const wait = (phone: TestPhone, ms: number) => act(() => phone.device.clock.advance(ms));
@@ -36,7 +37,7 @@ describe('recording a session', () => {
     const phone = await offlinePhone();
     await openApp(phone, `/record?eventId=${await givenEvent(phone.database)}`);
 
-    await tap('Start');
+    await tapStart();
     await screen.findByText('Out-lap');
     await drive(phone, fourLoops);
     await holdStop();
@@ -70,7 +71,7 @@ describe('recording a session', () => {
     await tap('Record');
     await screen.findByText('Finding GPS');
     await act(() => phone.device.gps.report(fourLoops[0]!));
-    await tap('Start');
+    await tapStart();
 
     await screen.findByText('Out-lap');
     const events = await phone.database.query.selectFrom('events').selectAll().execute();
@@ -137,7 +138,7 @@ describe('permissions', () => {
     phone.device.dialogs.answer = false;
     await openApp(phone, '/record');
 
-    await tap('Start');
+    await tapStart();
 
     await screen.findByText('Out-lap');
     expect(phone.device.dialogs.questions).toMatchObject([
@@ -192,7 +193,7 @@ describe('in the car', () => {
     await openApp(phone, `/record?eventId=${await givenEvent(phone.database)}`);
 
     await userEvent.press(await screen.findByRole('switch', { name: 'Hide times while driving' }));
-    await tap('Start');
+    await tapStart();
     await screen.findByText('Out-lap');
     await drive(phone, fourLoops);
 

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, RowGroup, Screen, SwitchRow, Text } from '../../components/ui';
+import { Button, Screen, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { GeoPoint } from '../../domain/geo';
 import { useDestination } from '../../hooks/recording/useDestination';
-import { useDrivingOptions } from '../../hooks/recording/useRecording';
 import { useStart } from '../../hooks/recording/useStartAndStop';
 import type { Paddock } from '../../services/recording/destination';
 import { space } from '../../theme';
+import { DrivingOptions } from '../settings/DrivingOptions';
 import { DestinationFields, EventSummary } from './DestinationFields';
 
 interface StartFormProps {
@@ -21,8 +21,7 @@ interface StartFormProps {
 
 export function StartForm({ paddock, position, canStart, children }: StartFormProps): ReactElement {
   const { recording } = useStrings();
-  const { device, preferences } = useServices();
-  const { speaksLapTimes, hidesTimes } = useDrivingOptions();
+  const { device } = useServices();
   const choice = useDestination(paddock, position);
   const { isStarting, start } = useStart();
   const event = paddock.chosenEvent;
@@ -36,20 +35,7 @@ export function StartForm({ paddock, position, canStart, children }: StartFormPr
         ) : (
           <DestinationFields paddock={paddock} choice={choice} />
         )}
-        <RowGroup>
-          <SwitchRow
-            icon="volume-high-outline"
-            {...recording.speak}
-            isOn={speaksLapTimes}
-            onChange={(isOn) => preferences.set({ speaksLapTimes: isOn })}
-          />
-          <SwitchRow
-            icon="eye-off-outline"
-            {...recording.hide}
-            isOn={hidesTimes}
-            onChange={(isOn) => preferences.set({ hidesTimes: isOn })}
-          />
-        </RowGroup>
+        <DrivingOptions />
         {device.system.forceQuitStopsGps && (
           <Text variant="detail" color="inkSoft">
             {recording.forceQuitReminder}

@@ -164,3 +164,12 @@ describe('at a new track', () => {
     expect(liveOn(phone)?.placeName).toBe('New');
   });
 });
+
+it('typing the name of a known track doesn’t add it twice', async () => {
+  const phone = await offlinePhone();
+  await givenLayout(phone.database, { trackName: 'Test Ring', layoutName: '' });
+
+  await phone.services.recorder.start({ kind: 'typedTrack', trackName: 'test ring', carId: null });
+
+  expect(await listPlaces(phone.database)).toHaveLength(1);
+});

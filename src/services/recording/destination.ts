@@ -14,6 +14,7 @@ const SHARED_LINE_M = 50;
 export type Destination =
   | { kind: 'event'; eventId: string }
   | { kind: 'layout'; layoutId: string; carId: string | null }
+  | { kind: 'typedTrack'; trackName: string; carId: string | null }
   | { kind: 'newTrack'; trackName: string; carId: string | null; isGuess: boolean };
 
 type VisitedPlace = Place & { lastDate: string };

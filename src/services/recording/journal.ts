@@ -10,7 +10,7 @@ const MEMO_KEY = 'recording';
 
 /** What a recording must remember across a kill, besides its fixes. */
 export interface Memo {
-  /** The track that Start added, if it added one. */
+  /** The unnamed track that Start added, if it added one. */
   addedTrackId: string | null;
   /** The driver didn't choose that track, so the car may yet turn out to be at a known one. */
   isTrackGuessed: boolean;

@@ -10,6 +10,7 @@ import { deleteTrack } from '../logbook/deleting';
 import { ensureEventOfDay } from '../logbook/eventOfDay';
 import { addPlace } from '../logbook/places';
 import { saveSession } from '../logbook/sessions';
+import { ensurePlace } from '../logbook/tracks';
 import type { Destination } from './destination';
 import { BLANK_MEMO, writeMemo, type Memo } from './journal';
 
@@ -48,12 +49,19 @@ export async function findRunningSession({ query }: Reader): Promise<RunningSess
   };
 }
 
+async function ensureLayout(
+  tx: Transaction,
+  destination: Exclude<Destination, { kind: 'event' }>,
+): Promise<string> {
+  if (destination.kind === 'layout') return destination.layoutId;
+  const place = { trackName: destination.trackName, layoutName: '', line: null };
+  // A typed name may be a known track's. Two tracks that were left unnamed only share a date.
+  return destination.kind === 'typedTrack' ? ensurePlace(tx, place) : addPlace(tx, place);
+}
+
 async function ensureEvent(tx: Transaction, destination: Destination): Promise<string> {
   if (destination.kind === 'event') return destination.eventId;
-  const layoutId =
-    destination.kind === 'layout'
-      ? destination.layoutId
-      : await addPlace(tx, { trackName: destination.trackName, layoutName: '', line: null });
+  const layoutId = await ensureLayout(tx, destination);
   const date = calendarDateOf(tx.nowMs);
   return ensureEventOfDay(tx, { layoutId, date, carId: destination.carId });
 }

@@ -5,7 +5,8 @@ import { carName } from '../../domain/names';
 import type { CarSummary } from '../../domain/wear/parts';
 import { isDue } from '../../domain/wear/wear';
 import { space, TOUCH_TARGET } from '../../theme';
-import { Card, Column, Divider, Icon, Row, Stat, Tappable, Text } from '../ui';
+import { Card, Column, Divider, Icon, Stat, Tappable, Text } from '../ui';
+import { Pair } from './Pair';
 import { NamedWearBar } from './WearBar';
 import { drivenHours, joinFacts } from './wearWords';
 
@@ -40,14 +41,14 @@ export function CarCard({ car, onMakeDefault, onOpen }: CarCardProps): ReactElem
             </Text>
           ) : null}
         </Column>
-        <Row>
+        <Pair>
           <Stat
             size="large"
             value={drivenHours(strings, car.hoursOnTrack)}
             label={garage.hoursOnTrack}
           />
           <Stat size="large" value={String(car.eventCount)} label={garage.events} />
-        </Row>
+        </Pair>
         {urgent.length > 0 && <Divider />}
         {urgent.map((fitted) => (
           <NamedWearBar key={fitted.part.id} variant="detail" {...fitted} />

@@ -1,14 +1,32 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { Consumable } from '../../domain/rows';
 import { roundDriven } from '../../domain/wear/rounding';
-import { isMeasured, measurementOf, type Wear } from '../../domain/wear/wear';
+import { measurementOf } from '../../domain/wear/partTimes';
+import { isMeasured, type Wear } from '../../domain/wear/wear';
 import { ListRow, RowGroup, Text } from '../ui';
 import { drivenHours, joinFacts } from './wearWords';
 
 function Reading({ value, unit }: { value: number | null; unit: string }): ReactElement | null {
   const { amount } = useStrings().garage.wear;
   return value === null ? null : <Text variant="figure">{amount(value, unit)}</Text>;
+}
+
+function Caveats({ hoursInDoubt, hoursAssumed }: Wear): ReactElement {
+  const strings = useStrings();
+  const { inDoubt, assumed } = strings.garage.wear;
+  const caveat = (hours: number, say: typeof inDoubt): ReactNode =>
+    roundDriven(hours) > 0 && (
+      <Text variant="detail" color="inkSoft">
+        {say(drivenHours(strings, hours))}
+      </Text>
+    );
+  return (
+    <>
+      {caveat(hoursAssumed, assumed)}
+      {caveat(hoursInDoubt, inDoubt)}
+    </>
+  );
 }
 
 /** The dates and readings that a part's figures rest on. A past part has no `wear`. */
@@ -35,11 +53,7 @@ export function PartHistory({ part, wear }: { part: Consumable; wear: Wear | nul
           <Reading value={part.startValue} unit={part.unit} />
         </ListRow>
       </RowGroup>
-      {wear && isMeasured(part) && roundDriven(wear.hoursInDoubt) > 0 && (
-        <Text variant="detail" color="inkSoft">
-          {words.inDoubt(drivenHours(strings, wear.hoursInDoubt))}
-        </Text>
-      )}
+      {wear && isMeasured(part) && <Caveats {...wear} />}
     </>
   );
 }

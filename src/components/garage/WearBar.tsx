@@ -6,8 +6,10 @@ import { isDue } from '../../domain/wear/wear';
 import { Column, Icon, ProgressBar, Row, Text } from '../ui';
 import { partName, WEAR_COLORS, wearState } from './wearWords';
 
-export function WearBar({ part, wear }: FittedPart): ReactElement {
+export function WearBar({ part, wear }: FittedPart): ReactElement | null {
   const strings = useStrings();
+  // Without a rate, a bar would show a part that has been driven on as no more worn.
+  if (wear.status === 'notEnoughData' && wear.hoursSinceMeasured > 0) return null;
   const label = strings.garage.wear.lifeLeft(partName(strings, part));
   return <ProgressBar fraction={wear.shareLeft} color={WEAR_COLORS[wear.status]} label={label} />;
 }

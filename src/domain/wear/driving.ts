@@ -42,6 +42,10 @@ export function momentOn(date: string, nowMs: number): Moment {
   return date === calendarDateOf(nowMs) ? momentAt(nowMs) : { date, at: null };
 }
 
+function epochMsOf({ at }: Moment): number | null {
+  return at === null ? null : Date.parse(at);
+}
+
 function upToWhole(run: Run, ms: number): number {
   return Math.min(Math.max(ms, 0), run.drivenMs);
 }
@@ -60,8 +64,8 @@ function possiblyBeforeMs(run: Run, date: string, atMs: number | null): number {
 }
 
 /** The car's time on track at a moment. */
-export function drivenBefore({ runs }: Driving, { date, at }: Moment): Bounds {
-  const atMs = at === null ? null : Date.parse(at);
+export function drivenBefore({ runs }: Driving, moment: Moment): Bounds {
+  const [date, atMs] = [moment.date, epochMsOf(moment)];
   const driven = { leastMs: 0, mostMs: 0 };
   for (const run of runs) {
     const surelyMs = surelyBeforeMs(run, date, atMs);
@@ -69,4 +73,12 @@ export function drivenBefore({ runs }: Driving, { date, at }: Moment): Bounds {
     driven.mostMs += Math.max(surelyMs, possiblyBeforeMs(run, date, atMs));
   }
   return driven;
+}
+
+/** The time on track that can't have come before one moment, nor after the other. */
+export function surelyBetweenMs({ runs }: Driving, from: Moment, to: Moment): number {
+  const [fromMs, toMs] = [epochMsOf(from), epochMsOf(to)];
+  const betweenMs = (run: Run): number =>
+    surelyBeforeMs(run, to.date, toMs) - possiblyBeforeMs(run, from.date, fromMs);
+  return runs.reduce((totalMs, run) => totalMs + Math.max(betweenMs(run), 0), 0);
 }

@@ -1,8 +1,8 @@
 import type { Consumable } from '../rows';
-import { drivenBefore, HOUR_MS, momentAt, type Bounds, type Driving, type Moment } from './driving';
+import { HOUR_MS, type Driving } from './driving';
+import { drivenAroundMeasurement, drivenAtInstall, LEAST_DATA_MS } from './partTimes';
 import { withoutFloatError } from './rounding';
 
-const LEAST_DATA_MS = 0.5 * HOUR_MS;
 const WARNING_HOURS = 1;
 
 export type WearStatus = 'replaceNow' | 'low' | 'good' | 'notEnoughData';
@@ -19,6 +19,8 @@ export interface Wear {
   hoursSinceMeasured: number;
   /** Hours that may have come before the part. They age it, but don't thin out its rate. */
   hoursInDoubt: number;
+  /** Hours on the day of the measurement that are only taken to have come before it. */
+  hoursAssumed: number;
 }
 
 interface Projection {
@@ -30,32 +32,6 @@ export type MeasuredPart = Consumable & Record<'startValue' | 'currentValue' | '
 
 export function isMeasured(part: Consumable): part is MeasuredPart {
   return part.startValue !== null && part.currentValue !== null && part.minValue !== null;
-}
-
-/** When the part was last measured, or null if it never was. */
-export function measurementOf(part: Consumable): Moment | null {
-  if (part.measuredOn !== null) return { date: part.measuredOn, at: part.measuredAt };
-  const hasReading = part.currentValue !== null && part.currentValue !== part.startValue;
-  return hasReading ? momentAt(part.updatedAt) : null;
-}
-
-function drivenAtInstall(part: Consumable, driving: Driving): Bounds {
-  const byDate = drivenBefore(driving, { date: part.installedOn, at: part.installedAt });
-  if (part.hoursAtInstall !== null) {
-    const typedMs = Math.round(part.hoursAtInstall * HOUR_MS);
-    // Whatever was typed, laps after the install date were driven on this part.
-    return { leastMs: Math.min(typedMs, byDate.mostMs), mostMs: typedMs };
-  }
-  // The install day's laps all count, unless Replace split that day.
-  return part.installedAt === null ? { ...byDate, mostMs: byDate.leastMs } : byDate;
-}
-
-function drivenAtMeasurementMs(part: Consumable, driving: Driving, install: Bounds): number {
-  const measurement = measurementOf(part);
-  if (!measurement) return install.leastMs;
-  const { leastMs, mostMs } = drivenBefore(driving, measurement);
-  // Wear needs driving, so a reading with next to none before it follows that day's laps.
-  return leastMs - install.mostMs < LEAST_DATA_MS ? mostMs : leastMs;
 }
 
 function ratePerHourOf(part: Consumable, overMs: number): number | null {
@@ -102,10 +78,10 @@ function statusOf(hoursLeft: number | null): WearStatus {
 /** The wear of a part that is on the car. */
 export function wearOf(part: Consumable, driving: Driving): Wear {
   const install = drivenAtInstall(part, driving);
-  const measuredMs = drivenAtMeasurementMs(part, driving, install);
+  const { overMs, sinceMs, assumedMs } = drivenAroundMeasurement(part, driving);
   const hoursUsed = (driving.totalMs - install.leastMs) / HOUR_MS;
-  const hoursSinceMeasured = (driving.totalMs - measuredMs) / HOUR_MS;
-  const ratePerHour = ratePerHourOf(part, measuredMs - install.mostMs);
+  const hoursSinceMeasured = sinceMs / HOUR_MS;
+  const ratePerHour = ratePerHourOf(part, overMs);
   const { hoursLeft, shareLeft } = worseOf(
     byMeasurement(part, ratePerHour, hoursSinceMeasured),
     byServiceLife(part, hoursUsed),
@@ -121,13 +97,8 @@ export function wearOf(part: Consumable, driving: Driving): Wear {
     shareLeft,
     hoursSinceMeasured,
     hoursInDoubt: (Math.min(install.mostMs, driving.totalMs) - install.leastMs) / HOUR_MS,
+    hoursAssumed: assumedMs / HOUR_MS,
   };
-}
-
-/** How long a replaced part lasted. Laps that may have come after it are its successor's. */
-export function hoursLasted(part: Consumable, replaced: Moment, driving: Driving): number {
-  const lastedMs = drivenBefore(driving, replaced).leastMs - drivenAtInstall(part, driving).leastMs;
-  return Math.max(lastedMs, 0) / HOUR_MS;
 }
 
 export function isDue({ status }: Wear): boolean {

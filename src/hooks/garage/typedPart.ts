@@ -1,5 +1,5 @@
 import type { Consumable } from '../../domain/rows';
-import { measurementOf } from '../../domain/wear/wear';
+import { measurementOf } from '../../domain/wear/partTimes';
 
 /** The consumable editor's fields, as typed. */
 export type TypedPart = Pick<Consumable, 'type' | 'axle' | 'label' | 'unit' | 'installedOn'> & {

@@ -5,7 +5,7 @@ import type { Car } from '../../domain/rows';
 import { removeCar, saveCar, type CarWithMods } from '../../services/garage/cars';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { carSchema, typedMod, type CarValues, type TypedCar } from './carSchema';
-import { useDeleteAndLeave } from './useDeleteAndLeave';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
 
 export type CarEditor = Editor<TypedCar, CarValues> & { remove(car: Car): Promise<void> };
 

@@ -3,8 +3,8 @@ import type { Mod } from '../../domain/rows';
 import { deleteMod, saveMod, type ModFields } from '../../services/garage/mods';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { blankMod, modSchema, typedMod } from './carSchema';
-import { useDeleteAndLeave } from './useDeleteAndLeave';
-import { useToday } from './useToday';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
+import { useToday } from '../useToday';
 
 type ModEditor = Editor<ModFields, ModFields> & { remove(mod: Mod): Promise<void> };
 

@@ -13,8 +13,8 @@ import {
 import { useEditor, type Editor } from '../forms/useEditor';
 import { partSchema, type PartContext } from './partSchema';
 import { blankPart, typedPart, typedSuccessor, type TypedPart } from './typedPart';
-import { useDeleteAndLeave } from './useDeleteAndLeave';
-import { useToday } from './useToday';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
+import { useToday } from '../useToday';
 
 export interface PartEditor
   extends Editor<TypedPart, PartFields>, Pick<TypedPart, 'type' | 'tracking'> {

@@ -3,7 +3,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { sheetOf, type EditedSheet } from '../../domain/setups/sheet';
 import { deleteSheet, saveSheet, type OpenedSheet } from '../../services/setups/sheets';
 import { useEditor, type Editor } from '../forms/useEditor';
-import { useDeleteAndLeave } from '../garage/useDeleteAndLeave';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { sheetSchema, typedSheet, type TypedSheet } from './sheetSchema';
 
 export interface SheetEditor extends Editor<TypedSheet, EditedSheet> {

@@ -7,7 +7,7 @@ import { Button, Card, Loaded, Section } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { blankMod } from '../../hooks/garage/carSchema';
 import { useCarEditor } from '../../hooks/garage/useCarEditor';
-import { useToday } from '../../hooks/garage/useToday';
+import { useToday } from '../../hooks/useToday';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { loadCarWithMods, type CarWithMods } from '../../services/garage/cars';
 import { CarInputs } from './CarInputs';

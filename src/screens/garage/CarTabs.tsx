@@ -1,14 +1,16 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { PagedRows } from '../../components/garage/PagedRows';
 import { PartCard } from '../../components/garage/PartCard';
-import { PastParts } from '../../components/garage/PastParts';
-import { ShortList } from '../../components/garage/ShortList';
 import { SheetEventRow } from '../../components/setups/SheetEventRow';
 import { Button, Card, Column, EmptyState, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { CarPage } from '../../services/garage/cars';
+import { PastParts } from './PastParts';
 
-function ConsumablesTab({ car, pastParts }: CarPage): ReactElement {
+const SETUPS_PER_PAGE = 10;
+
+function ConsumablesTab({ car }: CarPage): ReactElement {
   const words = useStrings().garage.part;
   const router = useRouter();
   const open = (partId: string): void => router.push(`/consumable/${partId}`);
@@ -32,7 +34,7 @@ function ConsumablesTab({ car, pastParts }: CarPage): ReactElement {
         label={words.add}
         onPress={add}
       />
-      <PastParts parts={pastParts} onOpen={open} />
+      <PastParts carId={car.id} />
     </>
   );
 }
@@ -40,6 +42,7 @@ function ConsumablesTab({ car, pastParts }: CarPage): ReactElement {
 function SetupsTab({ sheetEvents }: CarPage): ReactElement {
   const { setups } = useStrings();
   const router = useRouter();
+  const [count, setCount] = useState(SETUPS_PER_PAGE);
   if (sheetEvents.length === 0) {
     return (
       <EmptyState
@@ -50,9 +53,11 @@ function SetupsTab({ sheetEvents }: CarPage): ReactElement {
     );
   }
   return (
-    <ShortList
-      items={sheetEvents}
-      renderRow={(event) => (
+    <PagedRows
+      hasMore={sheetEvents.length > count}
+      onShowMore={() => setCount(count + SETUPS_PER_PAGE)}
+    >
+      {sheetEvents.slice(0, count).map((event) => (
         <SheetEventRow
           key={event.eventId}
           event={event}
@@ -60,8 +65,8 @@ function SetupsTab({ sheetEvents }: CarPage): ReactElement {
           onEdit={() => router.push(`/edit/setup?eventId=${event.eventId}`)}
           onCompare={() => router.push(`/compare-setups?eventId=${event.eventId}`)}
         />
-      )}
-    />
+      ))}
+    </PagedRows>
   );
 }
 

@@ -2,7 +2,6 @@ import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PartHistory } from '../../components/garage/PartHistory';
-import { PastParts } from '../../components/garage/PastParts';
 import { WearBanner, WearCard } from '../../components/garage/WearCard';
 import { drivenHours, joinFacts, partBrand, partName } from '../../components/garage/wearWords';
 import { Button, Card, IconButton, Loaded, Row, Screen, Stat, Text } from '../../components/ui';
@@ -13,6 +12,7 @@ import { isMeasured } from '../../domain/wear/wear';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { loadPartPage } from '../../services/garage/parts';
 import { MeasureSheet } from './MeasureSheet';
+import { PastParts } from './PastParts';
 
 function OnTheCar({ part, wear }: FittedPart): ReactElement {
   const { garage } = useStrings();
@@ -83,12 +83,12 @@ export function ConsumableScreen(): ReactElement {
 
   return (
     <Loaded query={query}>
-      {({ car, shown, past }) => (
+      {({ car, shown }) => (
         <Screen>
           <Stack.Screen options={{ title: partName(strings, shown.part), headerRight }} />
           <Text color="inkSoft">{joinFacts(partBrand(shown.part), carName(car))}</Text>
           {'wear' in shown ? <OnTheCar {...shown} /> : <Replaced {...shown} />}
-          <PastParts parts={past} onOpen={(partId) => router.push(`/consumable/${partId}`)} />
+          <PastParts carId={car.id} sameJobAs={shown.part} />
         </Screen>
       )}
     </Loaded>

@@ -1,7 +1,7 @@
 import type { Car, Mod } from '../../domain/rows';
 import type { SheetEvent } from '../../domain/setups/sheet';
 import { HOUR_MS } from '../../domain/wear/driving';
-import type { CarSummary, PastPart } from '../../domain/wear/parts';
+import type { CarSummary } from '../../domain/wear/parts';
 import type { Transaction } from '../database/database';
 import { deletionTime, editRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
@@ -11,7 +11,7 @@ import { listSheetEvents } from '../setups/sheets';
 import { loadDriving } from './driving';
 import { findKept } from './kept';
 import { deleteMod, listMods, saveMod, type ModFields } from './mods';
-import { listFittedParts, listPastParts } from './parts';
+import { listFittedParts } from './parts';
 
 async function summarise(reader: Reader, car: GarageCar): Promise<CarSummary> {
   const { totalMs, eventCount } = await loadDriving(reader, car.id, []);
@@ -26,7 +26,6 @@ export async function loadGarage(reader: Reader): Promise<CarSummary[]> {
 
 export interface CarPage {
   car: CarSummary;
-  pastParts: PastPart[];
   sheetEvents: SheetEvent[];
   mods: Mod[];
 }
@@ -36,7 +35,6 @@ export async function loadCarPage(reader: Reader, carId: string): Promise<CarPag
   if (!car) return null;
   return {
     car: await summarise(reader, car),
-    pastParts: await listPastParts(reader, carId),
     sheetEvents: await listSheetEvents(reader, carId),
     mods: await listMods(reader, carId),
   };

@@ -1,6 +1,7 @@
+import { middayOf } from '../../domain/calendar';
 import type { Consumable, Session } from '../../domain/rows';
 import { HOUR_MS, type Driving, type Run } from '../../domain/wear/driving';
-import { measurementOf } from '../../domain/wear/wear';
+import { measurementOf } from '../../domain/wear/partTimes';
 import type { Reader } from '../database/schema';
 
 const DAY_MS = 24 * HOUR_MS;
@@ -26,14 +27,25 @@ function daysToSplit(parts: readonly Consumable[]): Set<number> {
 type SessionTotal = Pick<Session, 'source' | 'state' | 'startedAt' | 'durationMs' | 'updatedAt'> &
   Pick<Run, 'date' | 'drivenMs'>;
 
-function runOf({ date, drivenMs, ...session }: SessionTotal): Run {
+/** Import starts a file without a clock at midday, or the instant after another session. */
+function hasTrueStart(session: SessionTotal, endsMs: ReadonlySet<number>): boolean {
   const startMs = Date.parse(session.startedAt);
-  const daysIntoEvent = dayNumberOf(session.startedAt) - dayNumberOf(date);
-  const hasClock = session.source !== 'manual' && EVENT_SPAN_DAYS.includes(daysIntoEvent);
+  const isMadeUp =
+    session.source === 'manual' || startMs === middayOf(session.date) || endsMs.has(startMs);
+  const daysIntoEvent = dayNumberOf(session.startedAt) - dayNumberOf(session.date);
+  return !isMadeUp && EVENT_SPAN_DAYS.includes(daysIntoEvent);
+}
+
+function clockOf({ startedAt, durationMs }: SessionTotal): NonNullable<Run['clock']> {
+  const startMs = Date.parse(startedAt);
+  return { startMs, endMs: startMs + (durationMs ?? Infinity) };
+}
+
+function runOf(session: SessionTotal, endsMs: ReadonlySet<number>): Run {
   return {
-    date,
-    drivenMs,
-    clock: hasClock ? { startMs, endMs: startMs + (session.durationMs ?? Infinity) } : undefined,
+    date: session.date,
+    drivenMs: session.drivenMs,
+    clock: hasTrueStart(session, endsMs) ? clockOf(session) : undefined,
     savedMs: session.state === 'finalised' ? session.updatedAt : undefined,
   };
 }
@@ -49,7 +61,10 @@ async function listSessionRuns({ query }: Reader, eventIds: string[]): Promise<R
     .where('countedLaps.eventId', 'in', eventIds)
     .groupBy(['countedLaps.eventId', 'sessionId'])
     .execute();
-  return sessions.map(runOf);
+  const endsMs = new Set(
+    sessions.map(({ startedAt, durationMs }) => Date.parse(startedAt) + (durationMs ?? 1)),
+  );
+  return sessions.map((session) => runOf(session, endsMs));
 }
 
 /** A car's driving: event by event, but session by session where these parts split a day. */

@@ -1,6 +1,6 @@
 import type { Consumable } from '../../domain/rows';
 import { momentAt, momentOn, type Moment } from '../../domain/wear/driving';
-import { measurementOf } from '../../domain/wear/wear';
+import { measurementOf } from '../../domain/wear/partTimes';
 import type { Transaction } from '../database/database';
 import { deletionTime, editRow, getRow, saveRows, type Draft } from '../database/rows';
 

@@ -1,8 +1,9 @@
 import type { NotNull } from 'kysely';
 import type { Car, Consumable } from '../../domain/rows';
-import { HOUR_MS } from '../../domain/wear/driving';
+import { HOUR_MS, type Driving } from '../../domain/wear/driving';
 import { byUrgency, doSameJob, type FittedPart, type PastPart } from '../../domain/wear/parts';
-import { hoursLasted, isDue, wearOf } from '../../domain/wear/wear';
+import { hoursLasted } from '../../domain/wear/partTimes';
+import { isDue, wearOf } from '../../domain/wear/wear';
 import type { Reader } from '../database/schema';
 import { listCars } from '../logbook/cars';
 import { loadDriving } from './driving';
@@ -23,9 +24,24 @@ export async function listFittedParts(reader: Reader, carId: string): Promise<Fi
   return parts.map((part) => ({ part, wear: wearOf(part, driving) })).sort(byUrgency);
 }
 
-/** The parts that a car has used up, the latest first. */
-export async function listPastParts(reader: Reader, carId: string): Promise<PastPart[]> {
-  const parts = await reader.query
+function asPastPart(part: PastPart['part'], driving: Driving): PastPart {
+  const replaced = { date: part.replacedOn, at: part.replacedAt };
+  return { part, hoursLasted: hoursLasted(part, replaced, driving) };
+}
+
+export interface PastPartsFilter {
+  carId: string;
+  /** Keeps only the other parts that did this one's job. */
+  sameJobAs?: Consumable;
+}
+
+/** The last `count` parts that a car has used up. */
+export async function listPastParts(
+  reader: Reader,
+  { carId, sameJobAs }: PastPartsFilter,
+  count: number,
+): Promise<{ parts: PastPart[]; hasMore: boolean }> {
+  const replaced = await reader.query
     .selectFrom('consumables')
     .selectAll()
     .where('carId', '=', carId)
@@ -35,11 +51,13 @@ export async function listPastParts(reader: Reader, carId: string): Promise<Past
     .orderBy('replacedOn', 'desc')
     .orderBy('replacedAt', 'desc')
     .execute();
-  const driving = await loadDriving(reader, carId, parts);
-  return parts.map((part) => ({
-    part,
-    hoursLasted: hoursLasted(part, { date: part.replacedOn, at: part.replacedAt }, driving),
-  }));
+  const wanted = replaced.filter(
+    (part) => !sameJobAs || (part.id !== sameJobAs.id && doSameJob(part, sameJobAs)),
+  );
+  const latest = wanted.slice(0, count);
+  const driving = await loadDriving(reader, carId, latest);
+  const parts = latest.map((part) => asPastPart(part, driving));
+  return { parts, hasMore: wanted.length > count };
 }
 
 export type DuePart = FittedPart & { car: Car };
@@ -58,19 +76,16 @@ export async function listDueParts(reader: Reader, carId?: string): Promise<DueP
 export interface PartPage {
   car: Car;
   shown: FittedPart | PastPart;
-  /** The other parts that have done the same job on this car. */
-  past: PastPart[];
 }
 
 export async function loadPartPage(reader: Reader, partId: string): Promise<PartPage | null> {
   const part = await findKept(reader, 'consumables', partId);
   const car = part && (await findKept(reader, 'cars', part.carId));
   if (!part || !car) return null;
-  const allPast = await listPastParts(reader, car.id);
-  const past = allPast.filter((other) => other.part.id !== partId && doSameJob(other.part, part));
-  const replaced = allPast.find((other) => other.part.id === partId);
-  const shown = replaced ?? { part, wear: wearOf(part, await loadDriving(reader, car.id, [part])) };
-  return { car, shown, past };
+  const driving = await loadDriving(reader, car.id, [part]);
+  const { replacedOn } = part;
+  if (replacedOn === null) return { car, shown: { part, wear: wearOf(part, driving) } };
+  return { car, shown: asPastPart({ ...part, replacedOn }, driving) };
 }
 
 export interface PartToEdit {

@@ -105,6 +105,8 @@ export const garage = {
       `${start} new · ${minimum} minimum`,
     lifeOf: (hours: string): string => `Service life of ${hours}`,
     installed: 'Installed',
+    assumed: (hours: string): string =>
+      `The measurement is taken to follow that day’s ${hours} of laps. If it came before them, measure again.`,
     inDoubt: (hours: string): string =>
       `The rate leaves out ${hours} that may have been driven before this part went on.`,
   },

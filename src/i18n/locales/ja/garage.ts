@@ -105,6 +105,8 @@ export const garage: typeof english = {
     startAndMinimum: (start, minimum) => `新品時 ${start} · 使用限度 ${minimum}`,
     lifeOf: (hours) => `${hours} ごとに交換`,
     installed: '装着日',
+    assumed: (hours) =>
+      `当日の ${hours} の走行後に測定したものとして計算しています。走行前の値であれば、測り直してください。`,
     inDoubt: (hours) => `装着前の可能性がある ${hours} の走行は、ペースの計算に含めていません。`,
   },
 

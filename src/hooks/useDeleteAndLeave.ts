@@ -1,6 +1,6 @@
 import { useRouter, type Href } from 'expo-router';
-import type { DiscardGuard } from '../forms/useDiscardGuard';
-import { useConfirmedDelete, type ConfirmedDelete } from '../useConfirmedDelete';
+import type { DiscardGuard } from './forms/useDiscardGuard';
+import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
 type DeleteAndLeave = (...what: Parameters<ConfirmedDelete>) => Promise<void>;
 

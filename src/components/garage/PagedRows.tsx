@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useStrings } from '../../contexts/LanguageContext';
+import { Button, RowGroup } from '../ui';
+
+interface PagedRowsProps {
+  children: ReactNode;
+  hasMore: boolean;
+  onShowMore(): void;
+}
+
+/** Rows that pile up over the seasons, shown a page at a time. */
+export function PagedRows({ children, hasMore, onShowMore }: PagedRowsProps): ReactElement {
+  const { garage } = useStrings();
+  return (
+    <RowGroup>
+      {children}
+      {hasMore && <Button variant="quiet" label={garage.showMore} onPress={onShowMore} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { phoneWithCar, TODAY } from '../../../test/garage';
+import { tap } from '../../../test/gestures';
+import { givenEvent, givenSession } from '../../../test/logbook';
+import { openApp } from '../../../test/openApp';
+import { saveSheet } from '../../services/setups/sheets';
+
+async function compareAprilWithMay() {
+  const { phone, car } = await phoneWithCar();
+  const april = await car.setUp('2027-04-10', {
+    wing: 'Low',
+    pressures: { cold: { frontLeft: 30 } },
+  });
+  const may = await car.setUp(TODAY, { wing: 'Low', pressures: { cold: { frontLeft: 28.5 } } });
+  await givenSession(phone.database, april, [101, 103]);
+  await givenSession(phone.database, may, [99.5, 100.5]);
+  await openApp(phone, `/compare-setups?eventId=${may}`);
+}
+
+it('check 12: marks the changed fields, beside each event’s best lap', async () => {
+  await compareAprilWithMay();
+
+  expect(await screen.findByText('1 change')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Front left cold (psi) changed from 30 to 28.5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wing stayed at Low')).toBeOnTheScreen();
+  expect(screen.getByText('1:41.000')).toBeOnTheScreen();
+  expect(screen.getByText('1:39.500')).toBeOnTheScreen();
+});
+
+it('swaps the two when one side picks the other’s setup', async () => {
+  await compareAprilWithMay();
+
+  await tap(/^Setup A/);
+  await tap(/15 May 2027/, 'radio');
+
+  expect(await screen.findByLabelText(/changed from 28.5 to 30/)).toBeOnTheScreen();
+});
+
+it('says so when the layouts differ', async () => {
+  const { phone, car } = await phoneWithCar();
+  const elsewhere = await givenEvent(phone.database, { carId: car.carId });
+  await car.write((tx) => saveSheet(tx, elsewhere, {}));
+
+  await openApp(phone, `/compare-setups?eventId=${await car.setUp(TODAY, {})}`);
+
+  expect(await screen.findByText('Different layouts')).toBeOnTheScreen();
+});
+
+it('has nothing to compare with only one setup', async () => {
+  const { phone, car } = await phoneWithCar();
+
+  await openApp(phone, `/compare-setups?eventId=${await car.setUp(TODAY, {})}`);
+
+  expect(await screen.findByText('Nothing to compare yet')).toBeOnTheScreen();
+});

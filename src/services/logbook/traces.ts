@@ -12,13 +12,21 @@ export async function storeTrace(tx: Transaction, sessionId: string, trace: Trac
   }
 }
 
-/** Null for typed times, and for a session that another phone recorded. */
-export async function loadTrace({ query }: Reader, sessionId: string): Promise<Trace | null> {
-  const chunks = await query
+/** One statement a chunk, so that no single result is large. */
+export async function loadTraceChunks({ query }: Reader, sessionId: string): Promise<Uint8Array[]> {
+  const ofSession = query
     .selectFrom('traceChunks')
     .select('data')
-    .where('sessionId', '=', sessionId)
-    .orderBy('position')
-    .execute();
-  return decodeTrace(chunks.map((chunk) => chunk.data));
+    .where('sessionId', '=', sessionId);
+  const chunks: Uint8Array[] = [];
+  for (;;) {
+    const chunk = await ofSession.where('position', '=', chunks.length).executeTakeFirst();
+    if (!chunk) return chunks;
+    chunks.push(chunk.data);
+  }
+}
+
+/** Null for typed times, and for a session that another phone recorded. */
+export async function loadTrace(reader: Reader, sessionId: string): Promise<Trace | null> {
+  return decodeTrace(await loadTraceChunks(reader, sessionId));
 }

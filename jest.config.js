@@ -13,6 +13,7 @@ const SHIPPED_UNCOMPILED = [
   'internmap',
   'its-fine',
   'kysely',
+  'cookie',
 ];
 
 module.exports = {

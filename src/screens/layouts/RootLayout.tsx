@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import { Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,10 +9,14 @@ import { useAppReady } from '../../hooks/useAppReady';
 import { palettes, type ColorScheme } from '../../theme';
 import { STACK_OPTIONS } from './stackOptions';
 
+const REGULAR = { fontFamily: 'System', fontWeight: '400' } as const;
+const BOLD = { fontFamily: 'System', fontWeight: '700' } as const;
+
 function navigationTheme(scheme: ColorScheme): Theme {
   const { brandInk, canvas, ink, hairline, slower } = palettes[scheme];
   return {
-    ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+    dark: scheme === 'dark',
+    fonts: { regular: REGULAR, medium: BOLD, bold: BOLD, heavy: BOLD },
     colors: {
       primary: brandInk,
       background: canvas,

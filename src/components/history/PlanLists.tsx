@@ -1,25 +1,21 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { HistoryPlan, PlannedDay } from '../../domain/history/plan';
+import { formatLapTime } from '../../domain/lapTime';
 import { placeName } from '../../domain/names';
-import { Chip, ListRow, Section } from '../ui';
+import { Chip, Column, ListRow, Section, Text } from '../ui';
 import { FoldedRows } from './FoldedRows';
 
-interface PlannedRowProps {
-  title: string;
-  detail?: string;
-  isNew: boolean;
+function Status({ isNew }: { isNew: boolean }): ReactElement {
+  const { history } = useStrings();
+  if (isNew) return <Chip icon="add" color="brandInk" label={history.isNew} />;
+  return <Chip icon="checkmark" label={history.isMatched} />;
 }
 
-function PlannedRow({ isNew, ...row }: PlannedRowProps): ReactElement {
-  const { history } = useStrings();
+function NameRow({ title, isNew }: { title: string; isNew: boolean }): ReactElement {
   return (
-    <ListRow {...row}>
-      {isNew ? (
-        <Chip icon="add" color="brandInk" label={history.isNew} />
-      ) : (
-        <Chip icon="checkmark" label={history.isMatched} />
-      )}
+    <ListRow title={title}>
+      <Status isNew={isNew} />
     </ListRow>
   );
 }
@@ -28,11 +24,15 @@ function DayRow({ day }: { day: PlannedDay }): ReactElement {
   const { history, common } = useStrings();
   const { date, layout, car, isNew } = day.event;
   return (
-    <PlannedRow
+    <ListRow
       title={`${common.date(date)} · ${history.lapsAdded(day.newLapCount)}`}
-      detail={[placeName(layout.track.name, layout.name), car?.name].filter(Boolean).join(' · ')}
-      isNew={isNew}
-    />
+      detail={[placeName(layout.track.name, layout.name), car?.name].filter(Boolean).join('\n')}
+    >
+      <Column gap="hair" align="flex-end">
+        <Text variant="figure">{formatLapTime(day.bestLapMs)}</Text>
+        <Status isNew={isNew} />
+      </Column>
+    </ListRow>
   );
 }
 
@@ -45,14 +45,14 @@ export function PlanLists({ plan }: { plan: HistoryPlan }): ReactElement | null 
       <Section title={history.tracks}>
         <FoldedRows items={plan.layouts}>
           {({ id, track, name, isNew }) => (
-            <PlannedRow key={id} title={placeName(track.name, name)} isNew={isNew} />
+            <NameRow key={id} title={placeName(track.name, name)} isNew={isNew} />
           )}
         </FoldedRows>
       </Section>
       {plan.cars.length > 0 && (
         <Section title={history.cars}>
           <FoldedRows items={plan.cars}>
-            {({ id, name, isNew }) => <PlannedRow key={id} title={name} isNew={isNew} />}
+            {({ id, name, isNew }) => <NameRow key={id} title={name} isNew={isNew} />}
           </FoldedRows>
         </Section>
       )}

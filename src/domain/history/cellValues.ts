@@ -4,8 +4,9 @@ import { parseLapTime } from '../text/parseLapTime';
 import { plainText } from './plainText';
 
 const SECONDS_PER_DAY = 86_400;
-/** A time cell that has lost its format. With fewer digits the milliseconds would be a guess. */
+// Time cells that have lost their format. With fewer digits the milliseconds would be a guess.
 const SHARE_OF_DAY = /^0[.,]\d{8,}$/;
+const SCIENTIFIC = /^\d[.,]\d{5,}e[+-]\d\d?$/i;
 const WHOLE_NUMBER = /^(\d{1,9}|\d{1,3}([.,'\s]\d{3}){1,2})$/;
 
 const YES =
@@ -22,13 +23,20 @@ const WEATHER: Record<Conditions, RegExp> = {
 export function readLapTimeMs(cell: string): number | null {
   // People type an apostrophe first to stop a spreadsheet from reformatting the time.
   const text = cell.replace(/^'/, '');
-  if (!SHARE_OF_DAY.test(text)) return parseLapTime(text);
-  return parseLapTime((parseDecimal(text)! * SECONDS_PER_DAY).toFixed(3));
+  if (!SHARE_OF_DAY.test(text) && !SCIENTIFIC.test(text)) return parseLapTime(text);
+  const value = Number(text.replace(',', '.'));
+  return parseLapTime((value < 1 ? value * SECONDS_PER_DAY : value).toFixed(3));
 }
 
 export function readMilliseconds(cell: string): number | null {
   const timeMs = WHOLE_NUMBER.test(cell) ? Number(cell.replace(/\D/g, '')) : 0;
   return timeMs > 0 ? timeMs : null;
+}
+
+/** `1`, `01` and `1.0` are one session. */
+export function readSessionLabel(cell: string): string {
+  const number = parseDecimal(cell);
+  return Number.isInteger(number) ? String(number) : cell;
 }
 
 export function readYesOrNo(cell: string): boolean | null {

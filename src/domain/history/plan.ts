@@ -38,6 +38,8 @@ export interface PlannedDay {
   event: PlannedEvent;
   additions: NewLaps[];
   newLapCount: number;
+  /** Of the sheet's rows, new or not. */
+  bestLapMs: number;
 }
 
 /** What importing a sheet would do. */

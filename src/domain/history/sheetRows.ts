@@ -1,5 +1,11 @@
 import { LIMITS } from '../limits';
-import { readConditions, readLapTimeMs, readMilliseconds, readYesOrNo } from './cellValues';
+import {
+  readConditions,
+  readLapTimeMs,
+  readMilliseconds,
+  readSessionLabel,
+  readYesOrNo,
+} from './cellValues';
 import type { Columns } from './columns';
 import { unescapeFormulas } from './formulas';
 import { HEADINGS, type Field } from './headings';
@@ -27,7 +33,7 @@ function lapOf(
   fields: Fields,
   date: SheetDate | null,
 ): Exclude<RowReading, 'filler'> {
-  const { track, layout, organiser, session, notes, counted, lapTime, lapTimeMs } = fields;
+  const { track, layout, organiser, notes, counted, lapTime, lapTimeMs } = fields;
   const isCounted = counted === '' || readYesOrNo(counted);
   if (isCounted === null) return { line, reason: 'badCounted', text: counted };
   if (!isCounted) return 'uncounted';
@@ -54,7 +60,7 @@ function lapOf(
     layout,
     car,
     organiser,
-    session,
+    session: readSessionLabel(fields.session),
     conditions,
     notes,
     timeMs,

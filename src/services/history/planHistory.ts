@@ -1,3 +1,4 @@
+import { min } from 'simple-statistics';
 import { createEventMatcher, type EventMatch } from '../../domain/history/matchEvents';
 import { findNewLaps } from '../../domain/history/newLaps';
 import type { HistoryPlan, PlannedDay, PlannedEvent, StoredLap } from '../../domain/history/plan';
@@ -78,7 +79,7 @@ export async function planHistory(
     const stored = [...storedIds].flatMap((id) => sessionsByEvent.get(id) ?? []);
     const additions = findNewLaps({ event, rows }, stored, claimed);
     const newLapCount = additions.reduce((sum, { laps }) => sum + laps.length, 0);
-    days.push({ event, additions, newLapCount });
+    days.push({ event, additions, newLapCount, bestLapMs: min(rows.map((row) => row.timeMs)) });
     await checkpoint(0.5 + days.length / groups.length / 2);
   }
   days.sort((a, b) => Number(a.event.date < b.event.date) - Number(a.event.date > b.event.date));

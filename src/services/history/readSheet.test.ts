@@ -88,6 +88,12 @@ describe('rows', () => {
     expect(laps).toHaveLength(1);
   });
 
+  it.each(["'1:58.432", '1.18432E+02', '1.370741E-03'])('reads the lap time %s', async (cell) => {
+    const { laps } = await read(HEADINGS, `2024-05-03,Spa,${cell}`);
+
+    expect(laps).toMatchObject([{ timeMs: 118_432 }]);
+  });
+
   it('leaves out laps marked as invalid', async () => {
     const sheet = await read(
       'Date,Track,Time,Valid',

@@ -7,7 +7,7 @@ const rowCount = (count: number): string =>
 const limit = `${SHEET_LIMITS.megabytes} MB and ${rowCount(SHEET_LIMITS.rows)}`;
 
 export const history = {
-  title: 'Import history',
+  title: 'Import past track days',
   headline: 'Bring your past seasons in',
   intro: 'Save your spreadsheet as CSV (UTF-8), with a row for each lap or each day’s best.',
   fields: { date: 'Date', track: 'Track', lapTime: 'Lap time' },
@@ -36,11 +36,11 @@ export const history = {
     `No column is headed ${headings.map((heading) => `“${heading}”`).join(' or ')}. Add or rename the headings, and try again.`,
 
   dateQuestion: (text: string, line: number): string => `Which day is ${text}, on line ${line}?`,
-  dateHint: 'Every date that could be either is read the same way.',
+  dateHint: 'Other dates like it are read the same way.',
 
   newLaps: 'New laps',
   newEvents: 'New events',
-  knownLaps: 'Laps you have',
+  knownLaps: 'Laps already in',
   uncounted: (count: number): string =>
     `Left out: ${common.lapCount(count)} marked as not counted.`,
   ignoredColumns: (headings: string[]): string => `Columns not used: ${headings.join(', ')}.`,
@@ -55,7 +55,8 @@ export const history = {
   showMore: (count: number): string => `Show more (${count.toLocaleString('en')})`,
 
   unreadable: (count: number): string => `${rowCount(count)} can’t be read`,
-  unreadableHint: 'Import the rest now, and the sheet again once it is mended.',
+  unreadableHint:
+    'They are left out. Fix them and import the sheet again: only what is missing gets added.',
   line: (line: number, reason: string): string => `Line ${line}: ${reason}`,
   reasons: {
     noDate: 'no date',

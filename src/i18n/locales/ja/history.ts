@@ -6,7 +6,7 @@ import { common } from './common';
 const limit = `${SHEET_LIMITS.megabytes} MB、${SHEET_LIMITS.rows.toLocaleString('ja')}行`;
 
 export const history: typeof english = {
-  title: '過去の記録をインポート',
+  title: '過去の走行記録を取り込む',
   headline: '過去のシーズンを取り込む',
   intro: '1ラップ（またはその日のベスト）を1行にした表を、CSV（UTF-8）で保存してください。',
   fields: { date: '日付', track: 'サーキット', lapTime: 'タイム' },

@@ -4,6 +4,7 @@ import { parseLapTime } from '../text/parseLapTime';
 import { plainText } from './plainText';
 
 const SECONDS_PER_DAY = 86_400;
+const LONGEST_TIME_CELL = 40;
 // Time cells that have lost their format. With fewer digits the milliseconds would be a guess.
 const SHARE_OF_DAY = /^0[.,]\d{8,}$/;
 const SCIENTIFIC = /^\d[.,]\d{5,}e[+-]\d\d?$/i;
@@ -21,6 +22,7 @@ const WEATHER: Record<Conditions, RegExp> = {
 };
 
 export function readLapTimeMs(cell: string): number | null {
+  if (cell.length > LONGEST_TIME_CELL) return null;
   // People type an apostrophe first to stop a spreadsheet from reformatting the time.
   const text = cell.replace(/^'/, '');
   if (!SHARE_OF_DAY.test(text) && !SCIENTIFIC.test(text)) return parseLapTime(text);

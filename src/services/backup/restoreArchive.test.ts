@@ -5,7 +5,9 @@ import { expect, it } from 'vitest';
 import { archiveOf, everythingIn, givenRunningSession, restore } from '../../../test/archives';
 import { driveLaps } from '../../../test/driving';
 import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
+import { phoneOn, sync } from '../../../test/syncedPhones';
 import { createTestDevice } from '../../../test/testDevice';
+import { createTestApp } from '../../../test/testServer';
 import { CancelledError } from '../../domain/longJob';
 import { openDatabase } from '../database/database';
 import { editRow, getRow } from '../database/rows';
@@ -75,6 +77,24 @@ it('queues what it adds, so that it syncs', async () => {
     { table: 'sessions', count: 1 },
     { table: 'laps', count: 3 },
   ]);
+});
+
+it('loses to a newer edit that only the server had', async () => {
+  const server = createTestApp();
+  const oldPhone = await phoneOn(server);
+  const newPhone = await phoneOn(server);
+  newPhone.device.connectivity.hasSignal.setState(false);
+  const eventId = await givenEvent(oldPhone.database, { notes: 'Before' });
+  const archive = await archiveOf(oldPhone.database);
+  await oldPhone.database.write((tx) => editRow(tx, 'events', eventId, { notes: 'After' }));
+  newPhone.device.clock.advance(60_000);
+
+  const restored = await restore(newPhone.database, archive);
+  newPhone.device.connectivity.hasSignal.setState(true);
+  await sync(oldPhone, newPhone);
+
+  expect(restored.events).toBe(1);
+  expect((await getRow(newPhone.database, 'events', eventId)).notes).toBe('After');
 });
 
 it('gives the settings to an account with another user id', async () => {

@@ -1,6 +1,7 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 import { ArchiveRefusal } from '../../domain/backup/archive';
 import type { ByteSource } from '../../domain/byteSource';
+import { crc32 } from './crc32';
 import { dataOffsetOf, type ZipEntry } from './zipDirectory';
 
 const STORED_READ_BYTES = 128 * 1024;
@@ -34,20 +35,17 @@ export async function readEntry(
   const offset = await dataOffsetOf(file, entry);
   const inflate = entry.isDeflated ? createInflater() : null;
   const readBytes = inflate ? DEFLATED_READ_BYTES : STORED_READ_BYTES;
-  // fflate offers its CRC-32 only through an entry that is being written.
-  const checksum = new ZipPassThrough('');
-  checksum.ondata = () => undefined;
+  let bytesLeft = entry.originalBytes;
+  let crc = 0;
 
   for (let done = 0; done < entry.storedBytes; done += readBytes) {
     const stored = await file.read(offset + done, Math.min(readBytes, entry.storedBytes - done));
     for (const piece of inflate ? inflate(stored) : [stored]) {
-      if (checksum.size + piece.length > entry.originalBytes) throw new ArchiveRefusal('damaged');
-      checksum.push(piece);
+      bytesLeft -= piece.length;
+      if (bytesLeft < 0) throw new ArchiveRefusal('damaged');
+      crc = crc32(piece, crc);
       await onPiece(piece);
     }
   }
-  checksum.push(new Uint8Array(0), true);
-  if (checksum.size !== entry.originalBytes || checksum.crc !== entry.crc) {
-    throw new ArchiveRefusal('damaged');
-  }
+  if (bytesLeft > 0 || crc !== entry.crc) throw new ArchiveRefusal('damaged');
 }

@@ -1,6 +1,7 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 import type { OutgoingFile } from '../../device/files';
 import { ArchiveRefusal, LARGEST_ARCHIVE_BYTES } from '../../domain/backup/archive';
+import { crc32 } from './crc32';
 
 // Each takes about a frame without a JIT.
 const DEFLATED_SLICE_BYTES = 16 * 1024;
@@ -11,6 +12,23 @@ export interface ZipWriter {
   /** Not compressed: measurements hardly shrink, and deflating them would take minutes. */
   addBytes(path: string, pieces: Iterable<Uint8Array>): Promise<void>;
   end(): Promise<void>;
+}
+
+type Entry = ZipInputFile & Pick<ZipDeflate, 'push'>;
+
+/** fflate's `ZipPassThrough`, with the faster checksum. */
+function storedEntry(filename: string): Entry {
+  return {
+    filename,
+    compression: 0,
+    size: 0,
+    crc: 0,
+    push(bytes, isLast = false) {
+      this.size += bytes.length;
+      this.crc = crc32(bytes, this.crc);
+      this.ondata!(null, bytes.slice(), isLast);
+    },
+  };
 }
 
 function* encoded(pieces: Iterable<string>): Generator<Uint8Array> {
@@ -38,14 +56,14 @@ export function createZipWriter(
   }
 
   async function add(
-    entry: ZipDeflate | ZipPassThrough,
+    entry: Entry,
     pieces: Iterable<Uint8Array>,
     sliceBytes: number,
   ): Promise<void> {
     zip.add(entry);
     for (const piece of pieces) {
       for (let start = 0; start < piece.length; start += sliceBytes) {
-        const slice = piece.slice(start, start + sliceBytes);
+        const slice = piece.subarray(start, start + sliceBytes);
         entry.push(slice);
         await flush();
         await afterSlice(slice.length);
@@ -58,7 +76,7 @@ export function createZipWriter(
   return {
     addText: (path, pieces) =>
       add(new ZipDeflate(path, { level: 1 }), encoded(pieces), DEFLATED_SLICE_BYTES),
-    addBytes: (path, pieces) => add(new ZipPassThrough(path), pieces, STORED_SLICE_BYTES),
+    addBytes: (path, pieces) => add(storedEntry(path), pieces, STORED_SLICE_BYTES),
     end() {
       zip.end();
       return flush();

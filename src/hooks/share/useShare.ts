@@ -11,6 +11,8 @@ import {
 import { useIsOnline } from '../useIsOnline';
 import { useLogbookQuery } from '../useLogbookQuery';
 
+export const SHARE_CHECK_KEY = ['shareCheck'];
+
 interface Share {
   settings: UseQueryResult<ShareSettings>;
   /** Asks the server, in case another phone has changed the link or the switch. */
@@ -23,7 +25,7 @@ export function useShare(): Share {
   return {
     settings: useLogbookQuery(['shareSettings'], loadShareSettings),
     check: useQuery({
-      queryKey: ['shareCheck'],
+      queryKey: SHARE_CHECK_KEY,
       queryFn: () => refreshShare(account, database),
       enabled: useIsOnline(),
       staleTime: 0,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
@@ -15,6 +15,7 @@ import {
 import { slugOfTyped } from '../../services/account/typedSlug';
 import { requiredName } from '../forms/fields';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
+import { SHARE_CHECK_KEY } from './useShare';
 
 type Fields = { displayName: string; slug: string };
 
@@ -45,6 +46,7 @@ export function useShareForm(saved: ShareSettings): ShareForm {
   const services = useServices();
   const database = useDatabase();
   const strings = useStrings();
+  const queries = useQueryClient();
   const savedFields = { displayName: saved.displayName, slug: saved.slug ?? '' };
   const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(schemaOf(strings)),
@@ -60,6 +62,8 @@ export function useShareForm(saved: ShareSettings): ShareForm {
       const { saveFailed, nothingChanged } = strings.common.errors;
       const reason = error instanceof ServerError ? strings.share.notSaved : nothingChanged;
       services.device.dialogs.alert(saveFailed, reason);
+      // If only the answer was lost, the server did save it.
+      void queries.invalidateQueries({ queryKey: SHARE_CHECK_KEY });
     },
   });
 

@@ -59,6 +59,18 @@ it('learns of a link that another phone made', async () => {
   expect(await loadShareSettings(database)).toMatchObject({ slug: 'fast-lane', isPublic: true });
 });
 
+it('does not show the page as off because of a slow, older answer', async () => {
+  const phone = await phoneOn(createTestApp());
+  const slowCheck = refreshShare(phone.services.account, phone.database);
+  const releaseAnswer = await phone.network.holdNextReply();
+
+  await save(phone);
+  releaseAnswer();
+  await slowCheck;
+
+  expect(await loadShareSettings(phone.database)).toMatchObject({ isPublic: true });
+});
+
 it('previews the same figures as the server publishes', async () => {
   const store = createMemoryStore();
   const phone = await phoneOn(createTestApp({ store }));

@@ -20,15 +20,21 @@ async function lastKnownShare(reader: Reader): Promise<ShareReply> {
   return (await readLocalValue<ShareReply>(reader, SHARE_KEY)) ?? NOT_SHARED;
 }
 
+async function isLastKnown(reader: Reader, share: ShareReply): Promise<boolean> {
+  const known = await lastKnownShare(reader);
+  return share.url === known.url && share.isPublic === known.isPublic;
+}
+
 async function remember(database: Database, share: ShareReply): Promise<void> {
-  const known = await lastKnownShare(database);
-  if (share.url === known.url && share.isPublic === known.isPublic) return;
+  if (await isLastKnown(database, share)) return;
   await database.write((tx) => writeLocalValue(tx, SHARE_KEY, share));
 }
 
 export async function refreshShare(account: Account, database: Database): Promise<ShareReply> {
+  const before = await lastKnownShare(database);
   const share = await account.callServer(database.userId, (server) => server.loadShare());
-  await remember(database, share);
+  // A slow answer must not undo what the driver saved while it was on its way.
+  if (await isLastKnown(database, before)) await remember(database, share);
   return share;
 }
 

@@ -7,23 +7,25 @@ import type { Season } from '../../domain/progress';
 import type { PublicLayout, PublicStats } from '../../domain/publicStats';
 import { BEST_COUNT } from '../../domain/stats';
 import { space } from '../../theme';
+import { gapColor } from '../progress/gapColor';
 import { Card, Column, Divider, Row, Stat, Text } from '../ui';
+import { BestLapPlot } from './BestLapPlot';
 
 const TOTALS = ['tracks', 'events', 'laps', 'seasons'] as const;
 
 function SeasonRow({ season }: { season: Season }): ReactElement {
-  const { share } = useStrings();
+  const { logbook } = useStrings();
   const { year, events, gain, bestLapMs } = season;
   return (
     <Row accessible>
       <Text variant="label">{year}</Text>
       <Column grows>
         <Text variant="detail" color="inkSoft">
-          {share.eventCount(events.length)}
+          {logbook.tracks.eventCount(events.length)}
         </Text>
       </Column>
       {gain && (
-        <Text variant="figureSmall" color={gain.gapMs < 0 ? 'faster' : 'slower'}>
+        <Text variant="figureSmall" color={gapColor(gain.gapMs)}>
           {formatGap(gain.gapMs)}
         </Text>
       )}
@@ -33,7 +35,7 @@ function SeasonRow({ season }: { season: Season }): ReactElement {
 }
 
 function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
-  const { share, common } = useStrings();
+  const { session, common } = useStrings();
   const { best, bestAverageMs, consistencyPercent } = layout;
   return (
     <Card>
@@ -44,14 +46,15 @@ function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
         value={formatLapTime(best.bestLapMs)}
         label={`${common.bestLap} · ${common.date(best.date)}`}
       />
+      {layout.events.length > 1 && <BestLapPlot progress={layout} />}
       <Row wraps>
         <Stat
           value={bestAverageMs === null ? common.none : formatLapTime(bestAverageMs)}
-          label={share.bestAverage(BEST_COUNT.initial)}
+          label={session.bestAverage(BEST_COUNT.initial)}
         />
         <Stat
           value={consistencyPercent === null ? common.none : `${consistencyPercent.toFixed(1)}%`}
-          label={share.consistency}
+          label={session.consistency}
         />
       </Row>
       <Divider />

@@ -17,14 +17,15 @@ export function useSignIn(): SignIn {
   const isOffline = useIsOffline();
   const offerToEraseOldLogbook = useEraseOldLogbook();
   const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState<SignIn['problem']>(hasExpired ? 'expired' : null);
+  const [failure, setFailure] = useState<SignIn['problem']>(null);
+  const problem = failure ?? (hasExpired ? 'expired' : null);
 
   async function start(): Promise<void> {
     setIsBusy(true);
-    setProblem(null);
+    setFailure(null);
     const outcome = await account.signIn();
     setIsBusy(false);
-    if (outcome !== 'signedIn') return setProblem(outcome);
+    if (outcome !== 'signedIn') return setFailure(outcome);
     if (account.store.getState().hasOldLogbook) await offerToEraseOldLogbook();
   }
 

@@ -31,7 +31,7 @@ function AccountRows({ displayName }: { displayName: string }): ReactElement {
 }
 
 function DataSection(): ReactElement {
-  const { settings, account } = useStrings();
+  const { settings, account, history } = useStrings();
   const { hasOldLogbook } = useAccount();
   const offerToEraseOldLogbook = useEraseOldLogbook();
   const router = useRouter();
@@ -46,7 +46,7 @@ function DataSection(): ReactElement {
         />
         <ListRow
           icon="grid-outline"
-          title={settings.importHistory}
+          title={history.title}
           detail={settings.importHistoryDetail}
           onPress={() => router.push('/import-history')}
         />

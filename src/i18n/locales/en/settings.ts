@@ -18,8 +18,7 @@ export const settings = {
   yourData: 'Your data',
   exportAll: 'Export all data',
   exportAllDetail: 'Save a backup, or restore one',
-  importHistory: 'Import past track days',
-  importHistoryDetail: 'From a spreadsheet',
+  importHistoryDetail: 'Past seasons, from a spreadsheet',
 
   about: 'About Stintbook',
 };

@@ -33,7 +33,4 @@ export const share = {
   lead: 'Best laps and progress',
   noLaps: 'No laps yet. They will show here after the first track day.',
   totals: { tracks: 'Tracks', events: 'Events', laps: 'Laps', seasons: 'Seasons' },
-  bestAverage: (count: number): string => `Best-${count} average`,
-  consistency: 'Consistency',
-  eventCount: (count: number): string => (count === 1 ? '1 event' : `${count} events`),
 };

@@ -5,7 +5,7 @@ export const sync = {
   pending: (count: number): string => `Pending ${count.toLocaleString('en')}`,
   error: 'Sync error',
 
-  allSent: 'Everything on this phone is synced',
+  allSent: 'Your logbook is synced',
   checkedAt: (time: string): string => `Last checked at ${time}.`,
   underWay: 'Syncing now',
   problems: {
@@ -59,6 +59,6 @@ export const sync = {
     sessions: 'Sessions',
     laps: 'Laps',
   },
-  neverSent: 'GPS traces and video never sync. They stay on this phone.',
+  neverSent: 'GPS traces and video stay on this phone.',
   syncNow: 'Sync now',
 };

@@ -20,7 +20,6 @@ export const settings: typeof english = {
   yourData: 'データ',
   exportAll: 'すべてのデータを書き出す',
   exportAllDetail: '軌跡を含むバックアップの保存と復元',
-  importHistory: '過去の走行記録を取り込む',
   importHistoryDetail: 'スプレッドシートから',
 
   about: 'Stintbookについて',

@@ -35,7 +35,4 @@ export const share: typeof english = {
   lead: 'ベストラップと上達の記録',
   noLaps: 'まだラップがありません。最初の走行会のあとに表示されます。',
   totals: { tracks: 'サーキット', events: '走行会', laps: 'ラップ', seasons: 'シーズン' },
-  bestAverage: (count) => `ベスト${count}平均`,
-  consistency: 'ばらつき',
-  eventCount: (count) => `${count}回`,
 };

@@ -7,7 +7,7 @@ export const sync: typeof english = {
   pending: (count) => `未送信 ${count.toLocaleString('ja')}`,
   error: '同期エラー',
 
-  allSent: 'この端末のデータはすべて同期されています',
+  allSent: 'ログブックは同期されています',
   checkedAt: (time) => `最終確認 ${time}`,
   underWay: '同期しています',
   problems: {

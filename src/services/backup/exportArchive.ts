@@ -12,8 +12,7 @@ import type { JobOptions } from '../../domain/longJob';
 import { TABLE_NAMES } from '../../domain/rows';
 import { inBatches } from '../database/batches';
 import type { Reader } from '../database/schema';
-import { encodeTrace } from '../logbook/traceChunks';
-import { loadTrace } from '../logbook/traces';
+import { loadTraceChunks } from '../logbook/traces';
 import { writeLapsCsv } from './lapsCsv';
 import { createProgress } from './progress';
 import { shareFile } from './shareFile';
@@ -60,9 +59,10 @@ export async function exportArchive(
       await zip.addText(ARCHIVE_PATHS.rows(table), jsonLines(snapshot.rows[table]));
     }
     for (const sessionId of manifest.traces) {
-      // A sync can delete the session meanwhile, and its entry is then empty.
-      const trace = await loadTrace(database, sessionId);
-      await zip.addBytes(ARCHIVE_PATHS.trace(sessionId), trace ? encodeTrace(trace) : []);
+      await zip.addBytes(
+        ARCHIVE_PATHS.trace(sessionId),
+        await loadTraceChunks(database, sessionId),
+      );
     }
     await zip.end();
   });

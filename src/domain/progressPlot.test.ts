@@ -26,6 +26,12 @@ it('puts a lone event in the middle', () => {
   expect(plot({ '2026-05-01': 100 }).points).toMatchObject([{ x: 0.5, y: 0.5 }]);
 });
 
+it('draws a few hundredths as a small step', () => {
+  const [slow, fast] = plot({ '2026-05-01': 100.08, '2026-06-01': 100.02 }).points;
+
+  expect(slow!.y - fast!.y).toBeLessThan(0.1);
+});
+
 it('spaces events by their dates', () => {
   const [first, second, third] = plot({
     '2026-05-01': 99,

@@ -7,6 +7,8 @@ import { timeTicksMs } from './timeAxis';
 const MAX_YEAR_LABELS = 6;
 /** The share of a season's band that stays clear on each side. */
 const BAND_MARGIN = 0.12;
+/** On a shorter axis, a few hundredths would look like a leap. */
+const SHORTEST_AXIS_MS = 1000;
 
 // Places are shares of the plot, from 0 at its top left to 1. Faster is higher.
 
@@ -41,6 +43,12 @@ function shareBetween(value: number, [least, most]: [number, number]): number {
   return least === most ? 0.5 : (value - least) / (most - least);
 }
 
+function ticksAround(lapTimesMs: number[]): number[] {
+  const [fastestMs, slowestMs] = extent(lapTimesMs);
+  const paddingMs = Math.max(0, SHORTEST_AXIS_MS - (slowestMs - fastestMs)) / 2;
+  return timeTicksMs(fastestMs - paddingMs, slowestMs + paddingMs);
+}
+
 function sinceNewYearMs(date: string): number {
   return Date.parse(date) - new Date(0).setUTCFullYear(seasonOf(date));
 }
@@ -64,7 +72,7 @@ export function plotOf<Event extends EventLaps>({
   events,
   seasons,
 }: Progress<Event>): ProgressPlot<Event> {
-  const ticksMs = timeTicksMs(...extent(events.map((event) => event.bestLapMs)));
+  const ticksMs = ticksAround(events.map((event) => event.bestLapMs));
   const timeRange = extent(ticksMs);
   const dateRange = extent(events.map((event) => sinceNewYearMs(event.date)));
 

@@ -9,13 +9,14 @@ interface FilterProps<Value> {
   options: Option<Value>[];
   value: Value | null;
   onChange(value: Value | null): void;
+  isWide?: boolean;
 }
 
-function Filter<Value>({ options, ...field }: FilterProps<Value>): ReactElement | null {
+function Filter<Value>({ options, isWide, ...field }: FilterProps<Value>): ReactElement | null {
   const { progress } = useStrings();
   if (options.length === 0) return null;
   return (
-    <View style={styles.filter}>
+    <View style={[styles.filter, isWide && styles.wide]}>
       <SelectField {...field} options={[{ value: null, label: progress.all }, ...options]} />
     </View>
   );
@@ -37,6 +38,7 @@ export function FilterBar({ choices, filters, onChange }: FilterBarProps): React
         label={logbook.event.car}
         options={choices.cars.map(({ id, name }) => ({ value: id, label: name }))}
         value={filters.carId}
+        isWide={filters.carId !== null}
         onChange={(carId) => onChange({ ...filters, carId })}
       />
       <Filter
@@ -56,5 +58,6 @@ export function FilterBar({ choices, filters, onChange }: FilterBarProps): React
 }
 
 const styles = StyleSheet.create({
-  filter: { flexGrow: 1, flexBasis: 100 },
+  filter: { flexGrow: 1, flexBasis: 92 },
+  wide: { flexBasis: 142 },
 });

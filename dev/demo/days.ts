@@ -60,12 +60,8 @@ function runsOf(entry: DatedEntry, dayNumber: number): DemoRun[] {
   });
 }
 
-/** Every day of the diary, oldest first. Only the dates depend on `firstYear`. */
-export function planDays(firstYear: number): DemoDay[] {
-  const entries = SEASONS.flatMap((diary, season) =>
-    diary.map((entry) => ({ ...entry, season, date: `${firstYear + season}-${entry.on}` })),
-  );
-  return entries.map((entry, dayNumber) => ({
+function dayOf(entry: DatedEntry, dayNumber: number): DemoDay {
+  return {
     event: {
       id: demoId('event', dayNumber),
       layoutId: demoId('layout', entry.at),
@@ -76,5 +72,16 @@ export function planDays(firstYear: number): DemoDay[] {
     },
     sheet: sheetFor(entry),
     runs: runsOf(entry, dayNumber),
-  }));
+  };
+}
+
+/** Each season's days, oldest first. Only the dates depend on `firstYear`. */
+export function planSeasons(firstYear: number): DemoDay[][] {
+  const everyEntry = SEASONS.flat();
+  return SEASONS.map((diary, season) =>
+    diary.map((entry) => {
+      const date = `${firstYear + season}-${entry.on}`;
+      return dayOf({ ...entry, season, date }, everyEntry.indexOf(entry));
+    }),
+  );
 }

@@ -12,11 +12,12 @@ import {
 } from '../../src/services/database/rows';
 import type { Reader } from '../../src/services/database/schema';
 import { editDriver } from '../../src/services/logbook/driver';
+import { listPlaces } from '../../src/services/logbook/places';
 import { saveSession } from '../../src/services/logbook/sessions';
 import { storeTrace } from '../../src/services/logbook/traces';
 import { saveSheet } from '../../src/services/setups/sheets';
 import { CIRCUITS } from '../simulation/circuits';
-import { type DemoDay, planDays } from './days';
+import { type DemoDay, type DemoRun, planSeasons } from './days';
 import { firstYearOf } from './diary';
 import { drive } from './drive';
 import { CARS, planMods, planParts } from './garage';
@@ -54,13 +55,16 @@ async function addTracksAndCars(tx: Transaction): Promise<void> {
   await editDriver(tx, { defaultCarId: GR86 });
 }
 
-async function isStillToAdd(reader: Reader, { event }: DemoDay): Promise<boolean> {
-  const layout = await getRow(reader, 'layouts', event.layoutId);
-  return !layout.deletedAt && !(await findRow(reader, 'events', event.id));
+/** The days that were never added, unless the driver has deleted their layout. */
+async function listStillToAdd(reader: Reader, days: DemoDay[]): Promise<DemoDay[]> {
+  const layoutIds = (await listPlaces(reader)).map(({ id }) => id);
+  const events = days.map(({ event }) => event);
+  const stored = await storedVersions(reader, 'events', events);
+  return days.filter(({ event }) => !stored.has(event.id) && layoutIds.includes(event.layoutId));
 }
 
-/** The day's sessions that came from the server, which keeps no traces. */
-async function listUntraced({ query }: Reader, { runs }: DemoDay): Promise<string[]> {
+/** The sessions that came from the server, which keeps no traces. */
+async function listUntraced({ query }: Reader, runs: DemoRun[]): Promise<string[]> {
   const ids = runs.map(({ session }) => session.id);
   const sessions = await query
     .selectFrom('shownSessions')
@@ -80,18 +84,21 @@ async function addDay(tx: Transaction, day: DemoDay, traces: TracesBySession): P
   }
 }
 
-async function fillDay(database: Database, day: DemoDay): Promise<void> {
-  const lacksTraces = (await listUntraced(database, day)).length > 0;
-  if (!lacksTraces && !(await isStillToAdd(database, day))) return;
+/** One write for the whole season, since each write sets off a sync and has every screen re-read. */
+async function fillSeason(database: Database, days: DemoDay[]): Promise<void> {
+  const runs = days.flatMap((day) => day.runs);
+  const lacksDays = (await listStillToAdd(database, days)).length > 0;
+  const lacksTraces = (await listUntraced(database, runs)).length > 0;
+  if (!lacksDays && !lacksTraces) return;
 
   const checkpoint = createCheckpoint();
   const traces: TracesBySession = new Map();
-  for (const run of day.runs) traces.set(run.session.id, await drive(run, checkpoint));
+  for (const run of runs) traces.set(run.session.id, await drive(run, checkpoint));
 
   // Asked again, since a pull or the driver may have written while the car was out.
   await writeLongAgo(database, async (tx) => {
-    if (await isStillToAdd(tx, day)) return addDay(tx, day, traces);
-    for (const id of await listUntraced(tx, day)) await storeTrace(tx, id, traces.get(id)!);
+    for (const day of await listStillToAdd(tx, days)) await addDay(tx, day, traces);
+    for (const id of await listUntraced(tx, runs)) await storeTrace(tx, id, traces.get(id)!);
   });
 }
 
@@ -100,7 +107,7 @@ export async function fillLogbook(database: Database, today: string): Promise<vo
   const firstYear = firstYearOf(today);
   await writeLongAgo(database, addTracksAndCars);
   // Newest first, so that the top of Home settles at once.
-  for (const day of planDays(firstYear).reverse()) await fillDay(database, day);
+  for (const days of planSeasons(firstYear).reverse()) await fillSeason(database, days);
   // Last, since wear is only right once every lap is in.
   await writeLongAgo(database, async (tx) => {
     await addMissing(tx, 'mods', planMods(firstYear));

@@ -4,6 +4,7 @@ import { formatLapTime } from '../../domain/lapTime';
 import type { EventProgress } from '../../domain/progress';
 import type { ShownEvent } from '../../domain/progressFilters';
 import { CONDITIONS } from '../../domain/rows';
+import { joinFacts } from '../garage/wearWords';
 import { Column, ListRow, Text } from '../ui';
 import { BestMark } from './BestMark';
 
@@ -21,13 +22,12 @@ export function EventLine({
   const { common } = useStrings();
   const conditions = CONDITIONS.filter((each) =>
     event.sessions.some((session) => session.conditions === each),
-  );
-  const details = [event.car?.name, ...conditions.map((each) => common.conditions[each])];
+  ).map((each) => common.conditions[each]);
 
   return (
     <ListRow
       title={common.date(event.date)}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinFacts(event.car && event.car.name, ...conditions)}
       onPress={() => onOpenEvent(event.id)}
     >
       <Column gap="none" align="flex-end">

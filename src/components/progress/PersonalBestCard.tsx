@@ -3,6 +3,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { formatGap, formatLapTime } from '../../domain/lapTime';
 import type { Progress } from '../../domain/progress';
 import type { ShownEvent } from '../../domain/progressFilters';
+import { joinFacts } from '../garage/wearWords';
 import { Card, Chip, Icon, Row, Stat } from '../ui';
 
 interface PersonalBestCardProps {
@@ -14,7 +15,6 @@ export function PersonalBestCard({ progress, onOpenEvent }: PersonalBestCardProp
   const { common, progress: strings } = useStrings();
   const { best, events } = progress;
   const sinceFirstMs = best.bestLapMs - events[0]!.bestLapMs;
-  const label = [common.personalBest, common.date(best.date), best.car?.name];
 
   return (
     <Card onPress={() => onOpenEvent(best.id)}>
@@ -23,7 +23,7 @@ export function PersonalBestCard({ progress, onOpenEvent }: PersonalBestCardProp
           size="hero"
           color="brandInk"
           value={formatLapTime(best.bestLapMs)}
-          label={label.filter(Boolean).join(' · ')}
+          label={joinFacts(common.personalBest, common.date(best.date), best.car && best.car.name)}
         />
         <Icon name="chevron-forward" size={18} />
       </Row>

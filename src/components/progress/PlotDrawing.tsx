@@ -79,7 +79,7 @@ const Marks = memo(function Marks({ plot, width, height }: PlotProps): ReactElem
   const overWinter = pairs.filter(([from, to]) => from.year !== to.year);
 
   return (
-    <G stroke={colors.brandInk} strokeLinecap="round" strokeLinejoin="round">
+    <G fill="none" stroke={colors.brandInk} strokeLinecap="round" strokeLinejoin="round">
       <Path d={segmentsPath(inSeason)} strokeWidth={2} />
       <Path d={segmentsPath(overWinter)} strokeWidth={1.5} strokeDasharray="1 5" />
       <Path

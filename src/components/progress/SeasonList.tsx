@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/lapTime';
 import type { Season } from '../../domain/progress';
 import type { ShownEvent } from '../../domain/progressFilters';
+import { TimeGap } from '../laps/TimeGap';
 import { Column, Icon, ListRow, RowGroup, Section, Tappable, Text } from '../ui';
 import { EventLine, type EventLinks } from './EventLine';
-import { gapColor } from './gapColor';
 
 function SeasonRow({
   season,
@@ -23,11 +23,7 @@ function SeasonRow({
         <ListRow title={`${year}`} detail={logbook.tracks.eventCount(events.length)}>
           <Column gap="none" align="flex-end">
             <Text variant="figure">{formatLapTime(bestLapMs)}</Text>
-            {gain && (
-              <Text variant="figureSmall" color={gapColor(gain.gapMs)}>
-                {formatGap(gain.gapMs)}
-              </Text>
-            )}
+            {gain && <TimeGap gapMs={gain.gapMs} />}
           </Column>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
         </ListRow>

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatGap } from '../../domain/lapTime';
 import { SHORT_TREND_DAYS, type Progress } from '../../domain/progress';
+import { gapColor } from '../laps/TimeGap';
 import { Card, Row, Stat } from '../ui';
-import { gapColor } from './gapColor';
 
 function PaceTrend({ paceTrend }: Progress): ReactElement {
   const { common, progress } = useStrings();
@@ -12,6 +12,7 @@ function PaceTrend({ paceTrend }: Progress): ReactElement {
   if (paceTrend.kind !== 'slope') {
     return <Stat label={label} value={common.none} note={progress.noTrend[paceTrend.kind]} />;
   }
+  // Rounded as it is shown, so that 0.00 takes no colour.
   const gapMs = Math.round(paceTrend.secondsPerMonth * 100) * 10;
   return (
     <Stat

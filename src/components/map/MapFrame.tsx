@@ -53,6 +53,7 @@ export function MapFrame(props: MapFrameProps): ReactElement {
   );
   const { viewport, gesture, zoomBy } = useViewport(points, size, centre !== undefined);
   const tap = useTapGesture({
+    testID: 'mapTap',
     runOnJS: true,
     enabled: onTap !== undefined,
     maxDistance: TAP_SLOP,

@@ -8,7 +8,8 @@ import { Button, Column, JobProgress, Text } from '../ui';
 
 interface ConfirmBarProps {
   label: string;
-  /** What has to be put right first. */
+  note?: string;
+  /** What to look at first. It takes the note's place. */
   problem?: string;
   isDisabled: boolean;
   isSaving: boolean;
@@ -19,16 +20,22 @@ interface ConfirmBarProps {
 
 /** The main action, in reach however far the page above it has scrolled. */
 export function ConfirmBar(props: ConfirmBarProps): ReactElement {
-  const { label, problem, isDisabled, isSaving, saving, onConfirm } = props;
+  const { label, note, problem, isDisabled, isSaving, saving, onConfirm } = props;
   const { importing } = useStrings();
   const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + space.tight;
 
   return (
     <Column style={[styles.bar, { borderColor: colors.hairline, paddingBottom }]}>
-      {problem ? (
-        <Text variant="detail" color="caution" aria-live="polite" isCentred>
-          {problem}
+      {problem || note ? (
+        <Text
+          variant="detail"
+          color={problem ? 'caution' : 'inkSoft'}
+          numberOfLines={2}
+          aria-live="polite"
+          isCentred
+        >
+          {problem ?? note}
         </Text>
       ) : null}
       {saving.progress ? (

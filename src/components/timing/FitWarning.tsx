@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import type { LayoutFit } from '../../domain/laps/layoutFit';
+import { isDoubtful, type LayoutFit } from '../../domain/laps/layoutFit';
 import type { DisplayUnit, UnitSystem } from '../../domain/units';
 import { Banner } from '../ui';
 
@@ -18,7 +18,7 @@ interface FitWarningProps {
 /** Says so when a trace doesn't look as if it was driven on its layout. */
 export function FitWarning({ fit, placeName, units }: FitWarningProps): ReactElement | null {
   const words = useStrings().importing.fit;
-  if (fit.kind === 'fits' || fit.kind === 'noLine') return null;
+  if (!isDoubtful(fit)) return null;
   if (fit.kind !== 'elsewhere') {
     const { title, message } = words[fit.kind];
     return <Banner tone="caution" title={title(placeName)} message={message} />;

@@ -80,7 +80,7 @@ export function LapPreview({ laps }: LapsProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  cells: { rowGap: space.tight },
-  cell: { width: '33.3%', paddingRight: space.hair },
+  cells: { marginVertical: -space.hair },
+  cell: { width: '33.3%', paddingRight: space.hair, paddingVertical: space.hair },
   struck: { textDecorationLine: 'line-through' },
 });

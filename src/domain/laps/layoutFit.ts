@@ -48,3 +48,8 @@ export function fitOf(trace: Trace, layout: LayoutGeometry): LayoutFit {
 export function givesLaps(fit: LayoutFit): boolean {
   return fit.kind === 'fits' || fit.kind === 'otherLength';
 }
+
+/** Whether a trace looks as if it wasn't driven on the layout. */
+export function isDoubtful(fit: LayoutFit): fit is Exclude<LayoutFit, { kind: 'fits' | 'noLine' }> {
+  return fit.kind !== 'fits' && fit.kind !== 'noLine';
+}

@@ -9,11 +9,24 @@ import { LineEditor } from '../../components/timing/LineEditor';
 import { Button, RowGroup, Screen, Section, SwitchRow } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { carryChoices } from '../../domain/laps/carryChoices';
+import { isDoubtful } from '../../domain/laps/layoutFit';
 import { placeName } from '../../domain/names';
-import { useImportReview } from '../../hooks/importing/useImportReview';
+import { useImportReview, type ImportReview } from '../../hooks/importing/useImportReview';
 import { useUnits } from '../../hooks/useUnits';
+import type { Strings } from '../../i18n';
 import type { ImportDraft } from '../../services/importing/prepareImport';
 import { TargetFields } from './TargetFields';
+
+function isUnanswered({ rivals, values }: ImportReview): boolean {
+  return rivals.length > 0 && values.counted === null;
+}
+
+/** Said again beside Confirm, since its banner or field may have scrolled out of sight. */
+function problemOf(review: ImportReview, { common, importing }: Strings): string | undefined {
+  if (isUnanswered(review)) return importing.sameRun.unanswered;
+  if (review.hasErrors) return common.form.hasErrors;
+  return isDoubtful(review.setting.fit) ? importing.fit.doubtful : undefined;
+}
 
 interface ImportPreviewProps {
   draft: ImportDraft;
@@ -22,14 +35,14 @@ interface ImportPreviewProps {
 
 /** What a file holds and where it will go, for the driver to confirm. */
 export function ImportPreview({ draft, onPickAgain }: ImportPreviewProps): ReactElement {
-  const { common, importing, logbook } = useStrings();
+  const strings = useStrings();
+  const { common, importing, logbook } = strings;
   const { units } = useUnits();
   const review = useImportReview(draft);
   const { picked, recording } = draft;
   const { values, place, setting, plan, rivals } = review;
   const laps = carryChoices([], plan.laps);
-  const isUnanswered = rivals.length > 0 && values.counted === null;
-  const fieldProblem = review.hasErrors ? common.form.hasErrors : undefined;
+  const where = place && placeName(place.trackName, place.name);
 
   return (
     <>
@@ -38,13 +51,7 @@ export function ImportPreview({ draft, onPickAgain }: ImportPreviewProps): React
         {rivals.length > 0 && (
           <SameRunChoice rivals={rivals} counted={values.counted} onChange={review.setCounted} />
         )}
-        {place && (
-          <FitWarning
-            fit={setting.fit}
-            placeName={placeName(place.trackName, place.name)}
-            units={units}
-          />
-        )}
+        {where !== null && <FitWarning fit={setting.fit} placeName={where} units={units} />}
         <FileNotices recording={recording} fileCount={picked.length} />
         <Section title={logbook.line.title}>
           <LineEditor
@@ -82,8 +89,9 @@ export function ImportPreview({ draft, onPickAgain }: ImportPreviewProps): React
       </Screen>
       <ConfirmBar
         label={importing.confirm}
-        problem={isUnanswered ? importing.sameRun.unanswered : fieldProblem}
-        isDisabled={isUnanswered || review.isChecking}
+        note={where ? importing.target.goesTo(where, common.date(review.date)) : undefined}
+        problem={problemOf(review, strings)}
+        isDisabled={isUnanswered(review) || review.isChecking}
         isSaving={review.isSaving}
         saving={review.saving}
         onConfirm={review.submit}

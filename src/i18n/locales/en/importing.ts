@@ -81,7 +81,7 @@ export const importing = {
     },
   },
   sameRun: {
-    title: 'This run seems to be in your logbook already',
+    title: 'This run may be logged already',
     question: 'Which timing counts?',
     answers: { file: 'This file', logbook: 'The logbook’s', both: 'Both: different runs' },
     effects: {
@@ -92,6 +92,7 @@ export const importing = {
     unanswered: 'First choose which timing counts.',
   },
   fit: {
+    doubtful: 'This file doesn’t match the event’s layout.',
     elsewhere: {
       title: (distance: number, unit: string, place: string): string =>
         `Recorded ${distance.toLocaleString('en')} ${unit} from ${place}`,
@@ -131,6 +132,7 @@ export const importing = {
   target: {
     title: 'Save to',
     event: 'Event',
+    goesTo: (place: string, date: string): string => `Saves to ${place}, ${date}`,
     newPlace: 'New track or layout',
     undated: 'The file has no date, so check this one.',
     dated: (date: string): string => `The file is dated ${date}.`,

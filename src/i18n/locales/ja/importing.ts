@@ -89,6 +89,7 @@ export const importing: typeof english = {
     unanswered: '先に、集計するタイムを選んでください。',
   },
   fit: {
+    doubtful: 'ファイルが走行会のレイアウトと一致しません。',
     elsewhere: {
       title: (distance, unit, place) =>
         `${place}から${distance.toLocaleString('ja')} ${unit}離れた場所の記録です`,
@@ -127,6 +128,7 @@ export const importing: typeof english = {
   target: {
     title: '保存先',
     event: '走行会',
+    goesTo: (place, date) => `保存先：${place}（${date}）`,
     newPlace: '新しいサーキットまたはレイアウト',
     undated: 'ファイルに日付がありません。この日付で正しいか確認してください。',
     dated: (date) => `ファイルの日付は${date}です。`,

@@ -85,13 +85,20 @@ export function useImportReview(draft: ImportDraft): ImportReview {
   const line = useController({ control, name: 'line' }).field;
   // The field's own value changes only with the line, so typing a name cuts no laps.
   const values = { ...useWatch({ control }), line: line.value } as ImportDecision;
+  const isEventChosen = ![draft.target.eventId, draft.eventIdIfNewRun].includes(values.eventId);
+
+  function setCounted(counted: Counted): void {
+    setValue('counted', counted);
+    if (isEventChosen) return;
+    setValue('eventId', counted === 'both' ? draft.eventIdIfNewRun : draft.target.eventId);
+  }
 
   return {
     ...useConsequences(draft, values),
     control,
     values,
     chooseLine: line.onChange,
-    setCounted: (counted) => setValue('counted', counted),
+    setCounted,
     setKeepsVideo: (keepsVideo) => setValue('keepsVideo', keepsVideo),
     hasErrors: Object.keys(formState.errors).length > 0,
     isSaving,

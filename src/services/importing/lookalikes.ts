@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { timedLapsOf, type CutLap } from '../../domain/laps/lap';
 import type { Checkpoint } from '../../domain/longJob';
@@ -32,24 +33,22 @@ export interface Lookalike {
   offsetMs: number | null;
 }
 
-/** Sessions exactly as long as the file, and those within a day of its date, if it has one. */
-function listCandidates(
-  { query }: Reader,
-  durationMs: number,
-  date: string | null,
-): Promise<Candidate[]> {
+/** Every session, as a file's date can be the day that it was exported. */
+function listCandidates({ query }: Reader): Promise<Candidate[]> {
   const lapTimes = sql<string>`(select json_group_array(timeMs) from (
     select timeMs from laps
     where sessionId = sessions.id and deletedAt is null and number > 0 order by number))`;
-  const isNearDate = sql<boolean>`abs(julianday(date) - julianday(${date})) <= 1`;
   return query
     .selectFrom('shownSessions as sessions')
     .innerJoin('events', 'events.id', 'sessions.eventId')
     .select(['sessions.id', 'durationMs', 'date', lapTimes.as('lapTimes')])
-    .$if(date !== null, (select) =>
-      select.where((is) => is.or([is('durationMs', '=', durationMs), isNearDate])),
-    )
     .execute();
+}
+
+function mayBeOn(eventDate: string, fileDate: string | null): boolean {
+  return (
+    fileDate === null || Math.abs(Date.parse(eventDate) - Date.parse(fileDate)) <= millisecondsInDay
+  );
 }
 
 /** The likeliest sessions first, going by lap times and length. */
@@ -61,12 +60,13 @@ async function listSuspects(
   const durationMs = Math.round(durationMsOf(trace));
   const lapTimesMs = laps.map((lap) => lap.timeMs);
   const suspects: Suspect[] = [];
-  for (const candidate of await listCandidates(reader, durationMs, date)) {
+  for (const candidate of await listCandidates(reader)) {
     await checkpoint(1);
     const agreement = agreementOf(lapTimesMs, JSON.parse(candidate.lapTimes) as number[]);
     const isAsLong = candidate.durationMs === durationMs;
-    if (isAsLong || agreement.share >= SUSPECT_SHARE)
-      suspects.push({ ...candidate, agreement, isAsLong });
+    const isLikely =
+      showsOneRun(agreement) || (agreement.share >= SUSPECT_SHARE && mayBeOn(candidate.date, date));
+    if (isAsLong || isLikely) suspects.push({ ...candidate, agreement, isAsLong });
   }
   return suspects.sort(
     (a, b) => Number(b.isAsLong) - Number(a.isAsLong) || b.agreement.count - a.agreement.count,

@@ -37,6 +37,8 @@ export interface ImportDraft {
   suggestedLine: TimingLine | null;
   sameRun: SameRun;
   target: ImportTarget;
+  /** The event to suggest if the driver says that the rivals are other runs. */
+  eventIdIfNewRun: string | null;
   events: EventSummary[];
   places: Place[];
   cars: GarageCar[];
@@ -58,10 +60,17 @@ function timeFile({ trace, startedAtMs }: Recording, line: TimingLine | null): T
   return { trace, laps: timedLapsOf(laps), startedAtMs, date };
 }
 
-async function listEventsToOffer(reader: Reader, firstId: string | null): Promise<EventSummary[]> {
-  const first = firstId ? await loadEvent(reader, firstId) : null;
-  const newest = await listNewestEvents(reader, EVENTS_OFFERED);
-  return first ? [first, ...newest.filter((event) => event.id !== firstId)] : newest;
+async function listEventsToOffer(
+  reader: Reader,
+  suggestedIds: readonly (string | null)[],
+): Promise<EventSummary[]> {
+  const events = await listNewestEvents(reader, EVENTS_OFFERED);
+  for (const id of suggestedIds) {
+    if (id === null || events.some((event) => event.id === id)) continue;
+    const older = await loadEvent(reader, id);
+    if (older) events.unshift(older);
+  }
+  return events;
 }
 
 async function draftOf(
@@ -82,11 +91,11 @@ async function draftOf(
   const sameRun = await findSameRun(reader, file, checkpoint);
 
   const date = file.date ?? request.today;
-  const eventId =
-    request.eventId ?? sameRun.rivals[0]?.eventId ?? (await suggestEventId(reader, date, nearby));
-  const events = await listEventsToOffer(reader, eventId);
+  const eventIdIfNewRun = request.eventId ?? (await suggestEventId(reader, date, nearby));
+  const eventId = request.eventId ?? sameRun.rivals[0]?.eventId ?? eventIdIfNewRun;
+  const events = await listEventsToOffer(reader, [eventId, eventIdIfNewRun]);
   const target = {
-    eventId: events.find((event) => event.id === eventId)?.id ?? null,
+    eventId,
     date,
     carId: cars.find((car) => car.isDefault)?.id ?? null,
     layoutId: best?.place.id ?? null,
@@ -95,7 +104,18 @@ async function draftOf(
   };
   await checkpoint(1);
   const { picked } = request;
-  return { picked, recording, file, suggestedLine, sameRun, target, events, places, cars };
+  return {
+    picked,
+    recording,
+    file,
+    suggestedLine,
+    sameRun,
+    target,
+    eventIdIfNewRun,
+    events,
+    places,
+    cars,
+  };
 }
 
 /** Reads the picked files. If that fails or is cancelled, the app's copies of them are deleted. */

@@ -57,6 +57,7 @@ describe('a run that the logbook already holds', () => {
   it.each([
     ['the right time', logOf(run)],
     ['local time', logOf(run, DRIVEN_AT_MS + 2 * millisecondsInHour)],
+    ['the date of its export', logOf(run, Date.parse('2027-06-20T10:00Z'))],
     ['no date', undatedLogOf(run)],
   ])('is noticed when a file with %s overlaps a live session', async (_, file) => {
     const liveId = await recordedLive();
@@ -64,13 +65,13 @@ describe('a run that the logbook already holds', () => {
     expect(await rivalsOf(file)).toEqual([liveId]);
   });
 
-  it('is noticed once the driver corrects a wrong date', async () => {
-    const liveId = await recordedLive();
+  it('is noticed among typed times once the driver corrects a wrong date', async () => {
+    const typedId = await givenSession(phone.database, eventId, LAP_SECONDS);
     const { file } = await previewOf(phone, logOf(run, Date.parse('2027-06-20T15:00Z')));
 
     const { rivals } = await findSameRunOn(phone.database, file, '2027-05-15');
 
-    expect(rivals).toMatchObject([{ id: liveId }]);
+    expect(rivals).toMatchObject([{ id: typedId }]);
   });
 
   it('is noticed when its trace is on another phone', async () => {

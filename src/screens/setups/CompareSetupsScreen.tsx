@@ -19,10 +19,9 @@ import {
 type ComparisonProps = SheetComparison & { onChoose(chosen: ChosenSheets): void };
 
 function Comparison({ choices, from, to, onChoose }: ComparisonProps): ReactElement {
-  const { common, setups } = useStrings();
+  const words = useStrings().setups.compare;
   const router = useRouter();
   const { pressureUnit } = useUnits();
-  const words = setups.compare;
   if (!from)
     return (
       <EmptyState
@@ -34,7 +33,7 @@ function Comparison({ choices, from, to, onChoose }: ComparisonProps): ReactElem
 
   const options = choices.map(({ eventId, date, place, carName, bestLapMs }) => ({
     value: eventId,
-    label: common.date(date),
+    label: words.shortDate(date),
     detail: joinFacts(place, carName, bestLapMs && formatLapTime(bestLapMs)),
   }));
   // Picking the other side's setup swaps the two.

@@ -1,3 +1,5 @@
+import { common } from './common';
+
 export const setups = {
   title: 'Setup',
   add: 'Add setup',
@@ -54,6 +56,7 @@ export const setups = {
     title: 'Compare setups',
     from: 'Setup A',
     to: 'Setup B',
+    shortDate: common.date,
     average: 'Average',
     noCar: 'No car',
     changeCount: (count: number): string =>

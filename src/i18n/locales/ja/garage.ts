@@ -123,7 +123,7 @@ export const garage: typeof english = {
   replace: {
     action: '交換',
     title: '新品に交換',
-    retires: '交換前の部品の内容を引き継ぎました',
+    retires: '交換前の内容を引き継ぎました',
     retiresMessage: '保存すると、古い部品は交換履歴に移ります。',
     past: '交換履歴',
     lasted: '使用時間',

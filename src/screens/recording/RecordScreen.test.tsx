@@ -19,8 +19,7 @@ const fourLoops = phoneFixes(driveLoops({ loops: 4, lapSeconds: 90 }));
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name, disabled: false });
 const tapStart = async () => userEvent.press(await button('Start'));
-const holdStop = async () =>
-  userEvent.longPress(await button('Stop recording'), { duration: 1500 });
+const holdStop = async () => fireEvent(await button('Stop recording'), 'pressIn');
 const wait = (phone: TestPhone, ms: number) => act(() => phone.device.clock.advance(ms));
 const drive = (phone: TestPhone, fixes: GpsFix[]) =>
   act(() => phone.services.recorder.receive(fixes));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatGap } from '../../domain/lapTime';
 import { mismatchesOf } from '../../domain/setups/rivals';
 import type { ComparedEvent } from '../../domain/setups/sheet';
 import { Pair } from '../garage/Pair';
 import { joinFacts } from '../garage/wearWords';
+import { TimeGap } from '../laps/TimeGap';
 import { Banner, Button, Card, Column, Text } from '../ui';
 import { LapStat } from './LapStat';
 
@@ -30,12 +30,8 @@ function EventFacts({ place, carName, conditions }: ComparedEvent): ReactElement
 }
 
 function Gap({ fromMs, toMs }: Record<'fromMs' | 'toMs', number | null>): ReactElement | null {
-  if (fromMs === null || toMs === null || fromMs === toMs) return null;
-  return (
-    <Text variant="figureSmall" color={toMs < fromMs ? 'faster' : 'slower'}>
-      {formatGap(toMs - fromMs)}
-    </Text>
-  );
+  if (fromMs === null || toMs === null) return null;
+  return <TimeGap gapMs={toMs - fromMs} />;
 }
 
 /** Two events' laps side by side, and whatever else than the setup sets them apart. */

@@ -44,7 +44,7 @@ export function TouchPlot({ plot, chosen, onChoose }: TouchPlotProps): ReactElem
   const gesture = useCompetingGestures(drag, tap);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"

@@ -1,0 +1,1 @@
+export { gapColor } from '../laps/TimeGap';

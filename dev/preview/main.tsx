@@ -25,6 +25,7 @@ import { createTestLogin } from '../testLogin';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { choose, dialogs } from './browserDialogs';
 import { files, videos } from './browserFiles';
+import './preview.css';
 
 // Browser tests set these two, so that each has its own server and account.
 const serverUrl =

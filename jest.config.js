@@ -22,6 +22,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testEnvironment: '<rootDir>/test/jest/environment.js',
   setupFiles: [
+    '@testing-library/react-native/dont-cleanup-after-each',
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup',
     '@shopify/flash-list/jestSetup',

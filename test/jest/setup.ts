@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // The test doubles that these native libraries ship.
@@ -9,3 +9,6 @@ jest.mock('react-native-keyboard-controller', () =>
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own clean-up waits a tick first, in which a loading screen updates outside `act`.
+afterEach(cleanup);

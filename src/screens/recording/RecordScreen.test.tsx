@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { driveLaps, driveLoops } from '../../../test/driving';
 import { tap } from '../../../test/gestures';
 import { givenCar, givenEvent, givenLayout } from '../../../test/logbook';
@@ -32,9 +32,6 @@ async function inTheCar() {
 }
 
 describe('recording a session', () => {
-  // The library's own clean-up waits a tick, in which a screen that is still loading would warn.
-  afterEach(cleanup);
-
   it('check 2: four 90 s loops give three timed laps and an invalid out-lap', async () => {
     const phone = await offlinePhone();
     await openApp(phone, `/record?eventId=${await givenEvent(phone.database)}`);
@@ -92,8 +89,6 @@ describe('recording a session', () => {
 });
 
 describe('permissions', () => {
-  afterEach(cleanup);
-
   it('check 4: denied location blocks recording, with a link to Settings', async () => {
     const phone = await offlinePhone();
     phone.device.gps.state.setState({ permission: 'denied' });
@@ -153,8 +148,6 @@ describe('permissions', () => {
 });
 
 describe('in the car', () => {
-  afterEach(cleanup);
-
   it('shows the current, last and best lap, the delta and the accuracy', async () => {
     const phone = await inTheCar();
 

@@ -2,8 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { calendarDateOf } from '../../domain/calendar';
 import type { TrackEvent } from '../../domain/rows';
 import type { EventSummary } from '../../domain/summaries';
 import type { Strings } from '../../i18n';
@@ -14,8 +12,9 @@ import { loadEvent } from '../../services/logbook/events';
 import { listPlaces, type Place } from '../../services/logbook/places';
 import { notesText, optionalName } from '../forms/fields';
 import { useEditor, type Editor } from '../forms/useEditor';
-import { useConfirmedDelete } from '../useConfirmedDelete';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { useLogbookQuery } from '../useLogbookQuery';
+import { useToday } from '../useToday';
 
 type EventValues = Pick<TrackEvent, 'date' | 'layoutId' | 'carId' | 'organiser' | 'notes'>;
 type TypedEvent = Omit<EventValues, 'organiser'> & { organiser: string };
@@ -61,10 +60,8 @@ export function useEventEditor({
 }: EventEditorData): Editor<TypedEvent, EventValues> & { remove(eventId: string): Promise<void> } {
   const router = useRouter();
   const strings = useStrings();
-  const { clock } = useServices().device;
-  const confirmDelete = useConfirmedDelete();
   const newEvent = {
-    date: calendarDateOf(clock.now()),
+    date: useToday(),
     layoutId: likelyPlace?.id ?? '',
     carId: cars.find((car) => car.isDefault)?.id ?? null,
     notes: '',
@@ -81,11 +78,11 @@ export function useEventEditor({
     afterSave: (id) => (event ? router.back() : router.replace(`/event/${id}`)),
   });
 
-  async function remove(eventId: string): Promise<void> {
+  const deleteAndLeave = useDeleteAndLeave(editor, '/');
+
+  function remove(eventId: string): Promise<void> {
     const { deleteTitle: title, deleteMessage: message } = strings.logbook.event;
-    if (!(await confirmDelete({ title, message }, (tx) => deleteEvent(tx, eventId)))) return;
-    editor.allowLeaving();
-    router.dismissAll();
+    return deleteAndLeave({ title, message }, (tx) => deleteEvent(tx, eventId));
   }
 
   return { ...editor, remove };

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
 import { isSameName, placeName } from '../../domain/names';
@@ -9,7 +8,7 @@ import { deleteLayout, deleteTrack } from '../../services/logbook/deleting';
 import { listPlaces, type NewPlace, type Place } from '../../services/logbook/places';
 import { editPlace, ensurePlace, findTracedSessionId } from '../../services/logbook/tracks';
 import { useEditor, type Editor } from '../forms/useEditor';
-import { useConfirmedDelete } from '../useConfirmedDelete';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { useLogbookQuery } from '../useLogbookQuery';
 import { placeNameFields } from './placeNameFields';
 
@@ -63,9 +62,7 @@ function trackForm(
 
 export function useTrackEditor(data: TrackEditorData): TrackEditor {
   const { place, trackName, otherPlaces, tracedSessionId } = data;
-  const router = useRouter();
   const strings = useStrings();
-  const confirmDelete = useConfirmedDelete();
   const isOnlyLayout = !otherPlaces.some((other) => other.trackId === place?.trackId);
 
   const editor = useEditor({
@@ -77,15 +74,14 @@ export function useTrackEditor(data: TrackEditorData): TrackEditor {
     },
   });
 
-  async function remove({ id, trackId, name }: Place): Promise<void> {
+  const deleteAndLeave = useDeleteAndLeave(editor, '/tracks');
+
+  function remove({ id, trackId, name }: Place): Promise<void> {
     const { deleteTitle, deleteMessage: message } = strings.logbook.tracks;
     const title = deleteTitle(isOnlyLayout ? trackName : placeName(trackName, name));
-    const isDeleted = await confirmDelete({ title, message }, (tx) =>
+    return deleteAndLeave({ title, message }, (tx) =>
       isOnlyLayout ? deleteTrack(tx, trackId) : deleteLayout(tx, id),
     );
-    if (!isDeleted) return;
-    editor.allowLeaving();
-    router.dismissAll();
   }
 
   return { ...editor, isOnlyLayout, remove };

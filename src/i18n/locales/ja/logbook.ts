@@ -33,7 +33,7 @@ export const logbook: typeof english = {
     addSession: 'タイム入力',
     progress: 'このサーキットでの推移',
     addNextDay: '翌日を追加',
-    addNextDayDetail: '同じサーキット、車両、セットアップ',
+    addNextDayDetail: '同じサーキット、車両、セッティング',
     delete: '走行会を削除',
     deleteTitle: 'この走行会を削除しますか？',
     deleteMessage: 'セッション、ラップ、走行軌跡も削除されます。元に戻せません。',

@@ -149,3 +149,13 @@ export async function givenRecording({ database }: TestPhone) {
   await database.write((tx) => saveRows(tx, 'sessions', [{ ...session, state: 'recording' }]));
   return () => database.write((tx) => saveSession(tx, session, { lapTimesMs: [90_000] }));
 }
+
+/** Keeps a video named onboard.mp4 for the session. */
+export async function givenKeptVideo({ database, device }: TestPhone, sessionId: string) {
+  await database.write(async (tx) => {
+    const name = 'onboard.mp4';
+    const address = await device.videos.keep({ uri: name, name }, tx.userId);
+    const video = { sessionId, name, address, position: 0, startMs: 0, durationMs: 240_000 };
+    await tx.query.insertInto('sessionVideos').values(video).execute();
+  });
+}

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { givenLayout } from '../../../test/logbook';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
 import {
   answering,
   deadLink,
   givenRecording,
+  givenKeptVideo,
   newPhoneOn,
   phoneOn,
   signInAs,
@@ -16,8 +17,9 @@ import { createTestApp } from '../../../test/testServer';
 const accountOf = (phone: TestPhone) => phone.services.account.store.getState();
 
 async function givenLogbookWithVideo(phone: TestPhone) {
-  await givenLayout(phone.database, { trackName: 'Heron Park' });
-  await phone.device.videos.keep({ uri: 'onboard', name: 'onboard.mp4' }, phone.database.userId);
+  const layoutId = await givenLayout(phone.database, { trackName: 'Heron Park' });
+  const eventId = await givenEvent(phone.database, { layoutId });
+  await givenKeptVideo(phone, await givenSession(phone.database, eventId, [90]));
   await sync(phone);
 }
 

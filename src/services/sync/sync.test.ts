@@ -5,6 +5,7 @@ import {
   answering,
   badgeOf,
   deadLink,
+  givenKeptVideo,
   idle,
   newPhoneOn,
   phoneOn,
@@ -100,11 +101,7 @@ describe('what leaves the phone', () => {
     await withoutSignal(phone, async () => {
       const trace = driveLaps([92, 90], { rateHz });
       const sessionId = await givenSession(database, await givenEvent(database), trace);
-      const video = { sessionId, position: 0, startMs: 0, durationMs: 240_000 };
-      await database.query
-        .insertInto('sessionVideos')
-        .values({ ...video, name: 'onboard.mp4', address: 'content://media/onboard' })
-        .execute();
+      await givenKeptVideo(phone, sessionId);
     });
     await reconnect(phone);
     return phone.network.sent.map(({ url, data }) => `${url} ${data}`).join();

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage, useStrings } from '../../contexts/LanguageContext';
-import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/lapTime';
 import { placeName } from '../../domain/names';
 import type { Season } from '../../domain/progress';
 import type { PublicLayout, PublicStats } from '../../domain/publicStats';
 import { BEST_COUNT } from '../../domain/stats';
 import { space } from '../../theme';
-import { gapColor } from '../progress/gapColor';
+import { TimeGap } from '../laps/TimeGap';
 import { Card, Column, Divider, Row, Stat, Text } from '../ui';
 import { BestLapPlot } from './BestLapPlot';
 
@@ -24,11 +24,7 @@ function SeasonRow({ season }: { season: Season }): ReactElement {
           {logbook.tracks.eventCount(events.length)}
         </Text>
       </Column>
-      {gain && (
-        <Text variant="figureSmall" color={gapColor(gain.gapMs)}>
-          {formatGap(gain.gapMs)}
-        </Text>
-      )}
+      {gain && <TimeGap gapMs={gain.gapMs} />}
       <Text variant="figureSmall">{formatLapTime(bestLapMs)}</Text>
     </Row>
   );

@@ -1,1 +1,0 @@
-export { gapColor } from '../laps/TimeGap';

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
+import { driveLaps } from '../../../test/driving';
+import { emptyLogbook, givenCar, givenEvent, givenSession } from '../../../test/logbook';
 import { createTestDevice } from '../../../test/testDevice';
+import { storeTrace } from '../logbook/traces';
 import { createDatabases } from './databases';
 import { editRow, findRow, getRow, saveRows, storeRows } from './rows';
 
@@ -105,6 +107,13 @@ describe('a row from elsewhere', () => {
 describe('an event’s totals', () => {
   const totalsOf = (database) => database.query.selectFrom('eventTotals').selectAll().execute();
 
+  async function copyTables(from, to, tables) {
+    for (const table of tables) {
+      const rows = await from.query.selectFrom(table).selectAll().execute();
+      await to.write((tx) => storeRows(tx, table, rows));
+    }
+  }
+
   it('cover all its sessions', async () => {
     const database = await emptyLogbook();
     const eventId = await givenEvent(database);
@@ -137,14 +146,45 @@ describe('an event’s totals', () => {
     expect(await totalsOf(database)).toMatchObject([{ eventId, lapCount: 1 }]);
   });
 
+  it('follow an event to another car', async () => {
+    const database = await emptyLogbook();
+    const eventId = await givenEvent(database, { carId: await givenCar(database) });
+    await givenSession(database, eventId, [100]);
+    const carId = await givenCar(database);
+
+    await database.write((tx) => editRow(tx, 'events', eventId, { carId }));
+
+    expect(await totalsOf(database)).toMatchObject([{ carId }]);
+  });
+
+  it('keep a faster typed lap out of the best traced one', async () => {
+    const database = await emptyLogbook();
+    const eventId = await givenEvent(database);
+
+    await givenSession(database, eventId, driveLaps([100], { rateHz: 10 }));
+    await givenSession(database, eventId, [90]);
+
+    expect(await totalsOf(database)).toMatchObject([
+      { bestLapMs: 90_000, bestTracedLapMs: expect.closeTo(100_000, -2), finestTraceHz: 10 },
+    ]);
+  });
+
+  it('take in a trace that arrives after its laps, as a restored one does', async () => {
+    const [first, second] = [await emptyLogbook(), await emptyLogbook()];
+    const trace = driveLaps([100], { rateHz: 10 });
+    const sessionId = await givenSession(first, await givenEvent(first), trace);
+    await copyTables(first, second, ['events', 'sessions', 'laps']);
+
+    await second.write((tx) => storeTrace(tx, sessionId, trace));
+
+    expect(await totalsOf(second)).toEqual(await totalsOf(first));
+  });
+
   it('count laps that arrived before their session and event', async () => {
     const [first, second] = [await emptyLogbook(), await emptyLogbook()];
     await givenSession(first, await givenEvent(first), [100]);
 
-    for (const table of ['laps', 'sessions', 'events']) {
-      const rows = await first.query.selectFrom(table).selectAll().execute();
-      await second.write((tx) => storeRows(tx, table, rows));
-    }
+    await copyTables(first, second, ['laps', 'sessions', 'events']);
 
     expect(await totalsOf(second)).toMatchObject([{ lapCount: 1, bestLapMs: 100_000 }]);
   });

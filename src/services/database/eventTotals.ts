@@ -17,14 +17,23 @@ export const WATCH_TOTALS_SQL = `
   create temp trigger lapChanged after update on laps begin
     insert into staleEvents select eventId from sessions where id in (old.sessionId, new.sessionId);
   end;
+  create temp trigger traceAdded after insert on traceChunks begin
+    insert into staleEvents select eventId from sessions where id = new.sessionId; end;
 `;
+
+const isTraced = sql`traceChunks.sessionId is not null and startMs is not null and number > 0`;
 
 export async function refreshEventTotals({ query }: Reader): Promise<void> {
   await sql`delete from eventTotals where eventId in staleEvents`.execute(query);
   await sql`
-    insert into eventTotals (eventId, layoutId, date, lapCount, drivenMs, bestLapMs)
-    select events.id, layoutId, date, count(*), sum(timeMs), min(timeMs)
-    from events cross join countedLaps on countedLaps.eventId = events.id
+    insert into eventTotals (eventId, layoutId, carId, date, lapCount, drivenMs, bestLapMs,
+      bestTracedLapMs, finestTraceHz)
+    select events.id, layoutId, carId, date, count(*), sum(timeMs), min(timeMs),
+      min(timeMs) filter (where ${isTraced}), max(ifnull(rateHz, 0)) filter (where ${isTraced})
+    from events
+    cross join countedLaps on countedLaps.eventId = events.id
+    cross join sessions on sessions.id = countedLaps.sessionId
+    left join traceChunks on traceChunks.sessionId = sessions.id and position = 0
     where events.id in staleEvents
     group by events.id`.execute(query);
   await sql`delete from staleEvents`.execute(query);

@@ -28,9 +28,9 @@ const firstSchema = `
 
   create index layoutsByTrack on layouts (trackId);
   create index modsByCar on mods (carId);
-  create index consumablesByCar on consumables (carId);
+  create index consumablesByCar on consumables (carId, replacedOn, replacedAt);
   create index eventsByDate on events (date);
-  create index eventsByLayout on events (layoutId, date);
+  create index eventsByLayout on events (layoutId, date, deletedAt);
   create index eventsByCar on events (carId, date);
   create index sessionsByEvent on sessions (eventId);
   create index sessionsByStart on sessions (startedAt);
@@ -52,9 +52,13 @@ const firstSchema = `
   create table localValues (key text primary key not null, value text not null);
 
   create table eventTotals (eventId text primary key not null,
-    layoutId text not null, date text not null,
-    lapCount integer not null, drivenMs integer not null, bestLapMs integer not null);
+    layoutId text not null, carId text, date text not null,
+    lapCount integer not null, drivenMs integer not null, bestLapMs integer not null,
+    bestTracedLapMs integer, finestTraceHz real);
   create index eventTotalsByLayout on eventTotals (layoutId, bestLapMs, date);
+  create index eventTotalsByCar on eventTotals (carId, date, drivenMs);
+  create index eventTotalsByTracedLap on eventTotals (layoutId, bestTracedLapMs, date);
+  create index eventTotalsByDate on eventTotals (layoutId, date, finestTraceHz);
 
   create trigger eraseTraceOfDeletedSession after update on sessions
   when new.deletedAt is not null begin

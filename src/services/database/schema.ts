@@ -49,10 +49,14 @@ interface DeviceTables {
   eventTotals: {
     eventId: string;
     layoutId: string;
+    carId: string | null;
     date: string;
     lapCount: number;
     drivenMs: number;
     bestLapMs: number;
+    /** These two are over the laps whose trace is on this phone, and null if there is none. */
+    bestTracedLapMs: number | null;
+    finestTraceHz: number | null;
   };
 }
 

@@ -1,3 +1,4 @@
+import { sum } from 'simple-statistics';
 import { middayOf } from '../../domain/calendar';
 import type { Consumable, Session } from '../../domain/rows';
 import { HOUR_MS, type Driving, type Run } from '../../domain/wear/driving';
@@ -5,6 +6,7 @@ import { measurementOf } from '../../domain/wear/partTimes';
 import type { Reader } from '../database/schema';
 
 const DAY_MS = 24 * HOUR_MS;
+const BEFORE_ANY_DATE = '';
 
 /** Time zones move an event by a day, and some drivers keep a long weekend in one event. */
 const EVENT_SPAN_DAYS = [-1, 0, 1, 2, 3];
@@ -67,28 +69,52 @@ async function listSessionRuns({ query }: Reader, eventIds: string[]): Promise<R
   return sessions.map((session) => runOf(session, endsMs));
 }
 
-/** A car's driving: event by event, but session by session where these parts split a day. */
+/** The car's events since the first of these parts was worked on. */
+async function listEventsSince(
+  { query }: Reader,
+  carId: string,
+  parts: readonly Consumable[],
+): Promise<(Run & { eventId: string })[]> {
+  if (parts.length === 0) return [];
+  const workDays = parts
+    .flatMap((part) => [part.installedOn, measurementOf(part)?.date, part.replacedOn])
+    .flatMap((date) => (date ? [dayNumberOf(date)] : []));
+  const firstDay = Math.min(...workDays, ...daysToSplit(parts));
+  return query
+    .selectFrom('eventTotals')
+    .select(['eventId', 'date', 'drivenMs'])
+    .where('carId', '=', carId)
+    .where('date', '>=', new Date(firstDay * DAY_MS).toISOString().slice(0, 10))
+    .execute();
+}
+
+/**
+ * A car's driving, in the detail that these parts need: one run for all that came before them,
+ * then event by event, and session by session where they split a day.
+ */
 export async function loadDriving(
   reader: Reader,
   carId: string,
   parts: readonly Consumable[],
 ): Promise<Driving> {
-  const events = await reader.query
-    .selectFrom('events')
-    .innerJoin('eventTotals', 'eventTotals.eventId', 'events.id')
-    .select(['id', 'events.date', 'drivenMs'])
+  const { totalMs, eventCount } = await reader.query
+    .selectFrom('eventTotals')
+    .select(({ fn }) => [
+      fn<number>('total', ['drivenMs']).as('totalMs'),
+      fn.countAll<number>().as('eventCount'),
+    ])
     .where('carId', '=', carId)
-    .execute();
+    .executeTakeFirstOrThrow();
+  const events = await listEventsSince(reader, carId, parts);
+  const earlierMs = totalMs - sum(events.map((event) => event.drivenMs));
   const splitDays = daysToSplit(parts);
   const isSplit = ({ date }: Run): boolean => splitDays.has(dayNumberOf(date));
-  const splitEventIds = events.filter(isSplit).map((event) => event.id);
+  const splitEventIds = events.filter(isSplit).map((event) => event.eventId);
 
-  return {
-    runs: [
-      ...events.filter((event) => !isSplit(event)),
-      ...(await listSessionRuns(reader, splitEventIds)),
-    ],
-    totalMs: events.reduce((totalMs, event) => totalMs + event.drivenMs, 0),
-    eventCount: events.length,
-  };
+  const runs = [
+    { date: BEFORE_ANY_DATE, drivenMs: earlierMs },
+    ...events.filter((event) => !isSplit(event)),
+    ...(await listSessionRuns(reader, splitEventIds)),
+  ];
+  return { runs, totalMs, eventCount };
 }

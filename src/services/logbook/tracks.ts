@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { isSameName } from '../../domain/names';
 import type { TrackSummary } from '../../domain/summaries';
 import { lineColumns, type TimingLine } from '../../domain/timingLine';
@@ -6,18 +7,16 @@ import { editRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { addPlace, listPlaces, type NewPlace, type Place } from './places';
 
+const atLayout = sql`layoutId = layouts.id`;
+const eventCount = sql<number>`(select count(*) from shownEvents where ${atLayout})`;
+const bestLapMs = sql<number | null>`(select min(bestLapMs) from eventTotals where ${atLayout})`;
+
 export async function listTracks(reader: Reader): Promise<TrackSummary[]> {
   const totals = await reader.query
-    .selectFrom('shownEvents as events')
-    .leftJoin('eventTotals', 'eventTotals.eventId', 'events.id')
-    .select(({ fn }) => [
-      'events.layoutId',
-      fn.countAll<number>().as('eventCount'),
-      fn.min('bestLapMs').as('bestLapMs'),
-    ])
-    .groupBy('events.layoutId')
+    .selectFrom('layouts')
+    .select(['id', eventCount.as('eventCount'), bestLapMs.as('bestLapMs')])
     .execute();
-  const totalsByLayout = new Map(totals.map((total) => [total.layoutId, total]));
+  const totalsByLayout = new Map(totals.map((total) => [total.id, total]));
 
   const tracks = new Map<string, TrackSummary>();
   for (const place of await listPlaces(reader)) {

@@ -46,7 +46,7 @@ it('holds the cursor at the finish when the finger goes past it', async () => {
 
 it('lets a screen reader move the cursor', async () => {
   await render(<DeltaGraph />);
-  const graph = screen.getByRole('slider', { name: 'Delta graph' });
+  const graph = screen.getByRole('adjustable', { name: 'Delta graph' });
 
   await fireEvent(graph, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -57,6 +57,7 @@ export function LapGraph({ cursor, units, height, ...plot }: LapGraphProps): Rea
               figure={channel}
               cursor={cursor}
               color={isOverlay ? color : 'ink'}
+              textAlign={isOverlay ? 'left' : 'right'}
               testID={`${channel.column} ${letter}`}
             />
           </Row>
@@ -77,5 +78,5 @@ export function LapGraph({ cursor, units, height, ...plot }: LapGraphProps): Rea
 const styles = StyleSheet.create({
   title: { flex: 1 },
   unit: { marginLeft: space.hair },
-  letter: { marginLeft: space.tight },
+  letter: { marginHorizontal: space.hair },
 });

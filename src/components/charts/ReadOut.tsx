@@ -20,6 +20,7 @@ interface ReadOutProps {
   figure: Figure;
   cursor: Cursor;
   color?: ColorName;
+  textAlign?: 'left' | 'right';
   testID?: string;
 }
 
@@ -29,6 +30,7 @@ export function ReadOut({
   figure,
   cursor: { share },
   color = 'ink',
+  textAlign = 'right',
   testID,
 }: ReadOutProps): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +49,7 @@ export function ReadOut({
       allowFontScaling={false}
       testID={testID}
       animatedProps={animatedProps}
-      style={[styles.figure, { color: colors[color], width }]}
+      style={[styles.figure, { color: colors[color], width, textAlign }]}
     />
   );
 }
@@ -58,7 +60,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: fontFamily.boldFigures,
     fontSize: typeSize.detail,
-    textAlign: 'right',
     includeFontPadding: false,
     pointerEvents: 'none',
   },

@@ -55,10 +55,11 @@ export function Scrubber({ cursor, label, describe, children }: ScrubberProps): 
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // VoiceOver takes its adjustable trait from this, and not from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={describe(restingShare)}
         accessibilityActions={ACTIONS}

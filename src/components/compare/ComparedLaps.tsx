@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { AnalysedLap } from '../../domain/analysis/analyseLaps';
-import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/lapTime';
 import { space } from '../../theme';
 import { verdictOf } from '../laps/lapVerdict';
+import { TimeGap } from '../laps/TimeGap';
 import { Column, Row, RowGroup, Text } from '../ui';
 import { LapKey } from './LapKey';
 import { whenDriven } from './sessionWords';
@@ -36,9 +37,7 @@ export function ComparedLaps({ laps }: { laps: readonly AnalysedLap[] }): ReactE
                   {compare.reference}
                 </Text>
               ) : (
-                <Text variant="figureSmall" color={gapMs < 0 ? 'faster' : 'slower'}>
-                  {formatGap(gapMs)}
-                </Text>
+                <TimeGap gapMs={gapMs} />
               )}
             </Column>
           </Row>

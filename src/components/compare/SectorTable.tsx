@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { AnalysedLap } from '../../domain/analysis/analyseLaps';
 import { formatSectorTime } from '../../domain/analysis/sectors';
-import { formatGap } from '../../domain/lapTime';
+import { TimeGap } from '../laps/TimeGap';
 import { Card, Column, Row, Section, Text } from '../ui';
 import { LapKey } from './LapKey';
 
@@ -28,11 +28,7 @@ export function SectorTable({ laps }: { laps: readonly AnalysedLap[] }): ReactEl
                     </Text>
                   )}
                   <Text variant="figureSmall">{formatSectorTime(timeMs)}</Text>
-                  {index > 0 && (
-                    <Text variant="figureSmall" color={gapMs < 0 ? 'faster' : 'slower'}>
-                      {formatGap(gapMs)}
-                    </Text>
-                  )}
+                  {index > 0 && <TimeGap gapMs={gapMs} />}
                 </Column>
               );
             })}

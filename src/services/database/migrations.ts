@@ -36,7 +36,7 @@ const firstSchema = `
   create index sessionsByStart on sessions (startedAt);
   create index sessionsRecording on sessions (state) where state = 'recording';
   create index sessionsSuperseded on sessions (supersededBy) where supersededBy is not null;
-  create index lapsBySession on laps (sessionId, number);
+  create index lapsBySession on laps (sessionId, number, timeMs, valid, deletedAt);
 
   create table syncItems (id integer primary key autoincrement,
     tableName text not null, rowId text not null, op text not null, updatedAt integer not null,

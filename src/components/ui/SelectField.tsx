@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import { RowGroup } from './Card';
 import type { Option } from './Choices';
 import { Field, PickerBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { PagedRows } from './PagedRows';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
+
+const OPTIONS_PER_PAGE = 40;
 
 interface SelectFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
@@ -24,6 +26,7 @@ export function SelectField<Value>({
 }: SelectFieldProps<Value>): ReactElement {
   const { form } = useStrings().common;
   const [isOpen, setIsOpen] = useState(false);
+  const [count, setCount] = useState(OPTIONS_PER_PAGE);
   const chosen = options.find((option) => option.value === value);
 
   function open(): void {
@@ -47,8 +50,11 @@ export function SelectField<Value>({
       />
       {isOpen && (
         <Sheet title={field.label} onClose={() => setIsOpen(false)}>
-          <RowGroup>
-            {options.map((option) => (
+          <PagedRows
+            hasMore={options.length > count}
+            onShowMore={() => setCount(count + OPTIONS_PER_PAGE)}
+          >
+            {options.slice(0, count).map((option) => (
               <Tappable
                 key={String(option.value)}
                 role="radio"
@@ -60,7 +66,7 @@ export function SelectField<Value>({
                 </ListRow>
               </Tappable>
             ))}
-          </RowGroup>
+          </PagedRows>
         </Sheet>
       )}
     </Field>

@@ -14,6 +14,7 @@ export * from './ListRow';
 export * from './Loaded';
 export * from './Logo';
 export * from './NotFound';
+export * from './PagedRows';
 export * from './ProgressBar';
 export * from './Screen';
 export * from './Section';

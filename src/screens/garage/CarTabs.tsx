@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { PagedRows } from '../../components/garage/PagedRows';
 import { PartCard } from '../../components/garage/PartCard';
 import { SheetEventRow } from '../../components/setups/SheetEventRow';
-import { Button, Card, Column, EmptyState, Text } from '../../components/ui';
+import { Button, Card, Column, EmptyState, PagedRows, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { CarPage } from '../../services/garage/cars';
 import { PastParts } from './PastParts';

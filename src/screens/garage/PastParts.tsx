@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { PagedRows } from '../../components/garage/PagedRows';
 import { drivenHours, joinFacts, partBrand, partName } from '../../components/garage/wearWords';
-import { ListRow, Section, Text } from '../../components/ui';
+import { ListRow, PagedRows, Section, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { listPastParts, type PastPartsFilter } from '../../services/garage/parts';

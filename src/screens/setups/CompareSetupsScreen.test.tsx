@@ -36,6 +36,18 @@ it('swaps the two when one side picks the other’s setup', async () => {
   expect(await screen.findByLabelText(/changed from 28.5 to 30/)).toBeOnTheScreen();
 });
 
+it('offers the oldest of many setups after Show more', async () => {
+  const { phone, car } = await phoneWithCar();
+  for (let year = 1980; year < 2027; year += 1) await car.setUp(`${year}-05-01`, {});
+  await openApp(phone, `/compare-setups?eventId=${await car.setUp(TODAY, {})}`);
+  await tap(/^Setup A/);
+  expect(screen.queryByText('1 May 1980')).toBeNull();
+
+  await tap('Show more');
+
+  expect(screen.getByText('1 May 1980')).toBeOnTheScreen();
+});
+
 it('says so when the layouts differ', async () => {
   const { phone, car } = await phoneWithCar();
   const elsewhere = await givenEvent(phone.database, { carId: car.carId });

@@ -12,6 +12,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   edit: 'Edit',
+  showMore: 'Show more',
   tryAgain: 'Try again',
   loading: 'Loading',
   notes: 'Notes',

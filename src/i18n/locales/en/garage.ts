@@ -2,7 +2,6 @@ export const garage = {
   hours: (hours: number): string => `${hours} h`,
   hoursOnTrack: 'On track',
   events: 'Events',
-  showMore: 'Show more',
 
   carTitle: 'Car',
   addCar: 'Add car',

@@ -13,6 +13,7 @@ export const common: typeof english = {
   close: '閉じる',
   delete: '削除',
   edit: '編集',
+  showMore: 'さらに表示',
   tryAgain: '再試行',
   loading: '読み込み中',
   notes: 'メモ',

@@ -4,7 +4,6 @@ export const garage: typeof english = {
   hours: (hours) => `${hours} h`,
   hoursOnTrack: '走行時間',
   events: '走行日数',
-  showMore: 'さらに表示',
 
   carTitle: '車両',
   addCar: '車両を追加',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { Button, RowGroup } from '../ui';
+import { Button } from './Button';
+import { RowGroup } from './Card';
 
 interface PagedRowsProps {
   children: ReactNode;
@@ -10,11 +11,11 @@ interface PagedRowsProps {
 
 /** Rows that pile up over the seasons, shown a page at a time. */
 export function PagedRows({ children, hasMore, onShowMore }: PagedRowsProps): ReactElement {
-  const { garage } = useStrings();
+  const { common } = useStrings();
   return (
     <RowGroup>
       {children}
-      {hasMore && <Button variant="quiet" label={garage.showMore} onPress={onShowMore} />}
+      {hasMore && <Button variant="quiet" label={common.showMore} onPress={onShowMore} />}
     </RowGroup>
   );
 }

@@ -14,7 +14,7 @@ const SAME_LAP_MS = 250;
 const SAME_PLACE_M = 30;
 const MOMENTS_COMPARED = 40;
 /** The rest allows for a spell of weak GPS. */
-const AGREEING_SHARE = 0.8;
+export const AGREEING_SHARE = 0.8;
 const LEAST_TELLING_LAPS = 3;
 
 /** Which timing counts when the logbook seems to hold a file's run already. */
@@ -46,21 +46,30 @@ export interface LapAgreement {
   secondIndex: number;
 }
 
-/** Slides one list of lap times along the other, to where most of them agree. */
-export function agreementOf(firstMs: readonly number[], secondMs: readonly number[]): LapAgreement {
+/**
+ * Slides one list of lap times along the other, to where most of them agree. It gives up on a
+ * place as soon as `leastShare` is out of reach there.
+ */
+export function agreementOf(
+  firstMs: readonly number[],
+  secondMs: readonly number[],
+  leastShare: number,
+): LapAgreement {
+  const shorterLength = Math.max(1, Math.min(firstMs.length, secondMs.length));
+  const leastCount = Math.floor(leastShare * shorterLength);
   let best = { count: 0, firstIndex: 0, secondIndex: 0 };
-  for (let shift = 1 - firstMs.length; shift < secondMs.length; shift += 1) {
+  for (let shift = leastCount - firstMs.length; shift <= secondMs.length - leastCount; shift += 1) {
     const end = Math.min(firstMs.length, secondMs.length - shift);
     let count = 0;
     let firstIndex = 0;
-    for (let i = Math.max(0, -shift); i < end; i += 1) {
+    for (let i = Math.max(0, -shift); i < end && count + end - i >= leastCount; i += 1) {
       if (Math.abs(firstMs[i]! - secondMs[i + shift]!) > SAME_LAP_MS) continue;
       if (count === 0) firstIndex = i;
       count += 1;
     }
     if (count > best.count) best = { count, firstIndex, secondIndex: firstIndex + shift };
   }
-  return { ...best, share: best.count / Math.max(1, Math.min(firstMs.length, secondMs.length)) };
+  return { ...best, share: best.count / shorterLength };
 }
 
 /** Whether lap times alone show one run, for a timing that has no path to compare. */

@@ -3,7 +3,13 @@ import { sql } from 'kysely';
 import { timedLapsOf, type CutLap } from '../../domain/laps/lap';
 import type { Checkpoint } from '../../domain/longJob';
 import type { Session } from '../../domain/rows';
-import { agreementOf, haveSamePath, showsOneRun, type LapAgreement } from '../../domain/sameRun';
+import {
+  AGREEING_SHARE,
+  agreementOf,
+  haveSamePath,
+  showsOneRun,
+  type LapAgreement,
+} from '../../domain/sameRun';
 import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';
@@ -62,10 +68,11 @@ async function listSuspects(
   const suspects: Suspect[] = [];
   for (const candidate of await listCandidates(reader)) {
     await checkpoint(1);
-    const agreement = agreementOf(lapTimesMs, JSON.parse(candidate.lapTimes) as number[]);
+    const isNearDate = mayBeOn(candidate.date, date);
+    const leastShare = isNearDate ? SUSPECT_SHARE : AGREEING_SHARE;
+    const agreement = agreementOf(lapTimesMs, JSON.parse(candidate.lapTimes), leastShare);
     const isAsLong = candidate.durationMs === durationMs;
-    const isLikely =
-      showsOneRun(agreement) || (agreement.share >= SUSPECT_SHARE && mayBeOn(candidate.date, date));
+    const isLikely = showsOneRun(agreement) || (isNearDate && agreement.share >= SUSPECT_SHARE);
     if (isAsLong || isLikely) suspects.push({ ...candidate, agreement, isAsLong });
   }
   return suspects.sort(

@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE_LAT, metresPerDegreeLon } from '../geo';
-import { indexAtOrBefore, placeOf, readAt } from './columns';
+import { placeOf, readAt } from './columns';
 import type { Trace } from './trace';
 
 /** Fixes further apart than this have a GPS gap between them. */
@@ -25,45 +25,55 @@ export interface Survey {
   timeAtMs(odometerM: number): number;
 }
 
-function findGaps({ tMs }: Trace): Interval[] {
-  const gaps: Interval[] = [];
-  for (let i = 0; i < tMs.length - 1;) {
-    const furthest = indexAtOrBefore(tMs, tMs[i]! + LONGEST_STEP_MS);
-    if (furthest === i) gaps.push({ fromMs: tMs[i]!, toMs: tMs[i + 1]! });
-    i = Math.max(furthest, i + 1);
+/** The first fix, the first after each odometer step, and the last. Only these need a visit. */
+function findMarks({ tMs }: Trace): number[] {
+  const last = tMs.length - 1;
+  const marks = last < 0 ? [] : [0];
+  let stride = 1;
+  for (let from = 0; from < last; from += stride) {
+    const dueMs = tMs[from]! + ODOMETER_STEP_MS;
+    // The last stride is nearly always right again.
+    let next = Math.min(last, from + stride);
+    while (tMs[next - 1]! >= dueMs) next -= 1;
+    while (tMs[next]! < dueMs && next < last) next += 1;
+    marks.push(next);
+    stride = next - from;
   }
-  return gaps;
+  return marks;
 }
 
-function findStops({ tMs, speedMps }: Trace): Interval[] {
+function findGaps({ tMs }: Trace, marks: readonly number[]): Interval[] {
+  return marks
+    .filter((i) => i > 0 && tMs[i]! - tMs[i - 1]! > LONGEST_STEP_MS)
+    .map((i) => ({ fromMs: tMs[i - 1]!, toMs: tMs[i]! }));
+}
+
+function findStops({ tMs, speedMps }: Trace, marks: readonly number[]): Interval[] {
   const stops: Interval[] = [];
-  for (let i = 0, count = tMs.length; i < count; i += 1) {
-    if (speedMps[i]! >= STOPPED_MPS) continue;
-    const fromMs = tMs[i]!;
-    while (i + 1 < count && speedMps[i + 1]! < STOPPED_MPS) i += 1;
-    if (tMs[i]! - fromMs >= SHORTEST_STOP_MS) stops.push({ fromMs, toMs: tMs[i]! });
+  let last = -1;
+  for (const mark of marks) {
+    if (mark <= last || speedMps[mark]! >= STOPPED_MPS) continue;
+    let first = mark;
+    while (first > 0 && speedMps[first - 1]! < STOPPED_MPS) first -= 1;
+    last = mark;
+    while (last + 1 < tMs.length && speedMps[last + 1]! < STOPPED_MPS) last += 1;
+    const stop = { fromMs: tMs[first]!, toMs: tMs[last]! };
+    if (stop.toMs - stop.fromMs >= SHORTEST_STOP_MS) stops.push(stop);
   }
   return stops;
 }
 
-function readOdometer({ tMs, lat, lon }: Trace): { timesMs: number[]; readingsM: number[] } {
+function readOdometerM({ lat, lon }: Trace, marks: readonly number[]): number[] {
   const lonScale = metresPerDegreeLon(lat[0] ?? 0);
-  const timesMs = [tMs[0] ?? 0];
-  const readingsM = [0];
   let from = 0;
   let totalM = 0;
-  let dueMs = ODOMETER_STEP_MS;
-  for (let i = 1, last = tMs.length - 1; i <= last; i += 1) {
-    if (tMs[i]! < dueMs && i < last) continue;
-    const eastM = (lon[i]! - lon[from]!) * lonScale;
-    const northM = (lat[i]! - lat[from]!) * METRES_PER_DEGREE_LAT;
+  return marks.map((to) => {
+    const eastM = (lon[to]! - lon[from]!) * lonScale;
+    const northM = (lat[to]! - lat[from]!) * METRES_PER_DEGREE_LAT;
     totalM += Math.sqrt(eastM * eastM + northM * northM);
-    timesMs.push(tMs[i]!);
-    readingsM.push(totalM);
-    from = i;
-    dueMs = tMs[i]! + ODOMETER_STEP_MS;
-  }
-  return { timesMs, readingsM };
+    from = to;
+    return totalM;
+  });
 }
 
 // A trace never changes, and is cut many times while its line is dragged or searched for.
@@ -72,10 +82,12 @@ const surveys = new WeakMap<Trace, Survey>();
 export function surveyOf(trace: Trace): Survey {
   const known = surveys.get(trace);
   if (known) return known;
-  const { timesMs, readingsM } = readOdometer(trace);
+  const marks = findMarks(trace);
+  const timesMs = marks.map((i) => trace.tMs[i]!);
+  const readingsM = readOdometerM(trace, marks);
   const survey: Survey = {
-    gaps: findGaps(trace),
-    stops: findStops(trace),
+    gaps: findGaps(trace, marks),
+    stops: findStops(trace, marks),
     odometerM: (tMs) => readAt(readingsM, placeOf(timesMs, tMs)),
     timeAtMs: (odometerM) => readAt(timesMs, placeOf(readingsM, odometerM)),
   };

@@ -62,6 +62,7 @@ export async function saveImport(
 ): Promise<string> {
   const { trace, source, statedRateHz: rateHz, chapters } = draft.recording;
   const event = await getRow(tx, 'events', await ensureTarget(tx, decision));
+  const setting = lineSettingOf(draft, await getRow(tx, 'layouts', event.layoutId));
   const sameRun =
     decision.counted === 'both' ? null : await findSameRunOn(tx, draft.file, event.date);
   const rivals = sameRun?.rivals ?? [];
@@ -70,9 +71,8 @@ export async function saveImport(
     ownStartMs({ ...draft.file, date: event.date }) ??
     (await nextFreeMs(tx, event));
 
-  const layout = await getRow(tx, 'layouts', event.layoutId);
-  const { line, movesLayoutLine } = planLine(lineSettingOf(draft, layout), decision.line);
-  if (line && movesLayoutLine) await moveLayoutLine(tx, layout.id, line, options);
+  const { line, movesLayoutLine } = planLine(setting, decision.line);
+  if (line && movesLayoutLine) await moveLayoutLine(tx, event.layoutId, line, options);
 
   const id = tx.newId();
   const startedAt = new Date(startMs).toISOString();

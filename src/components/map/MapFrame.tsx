@@ -84,7 +84,7 @@ export function MapFrame(props: MapFrameProps): ReactElement {
           )}
           {line && <StartFinish viewport={viewport} line={line} />}
         </View>
-        <GestureDetector gesture={gestures} touchAction="pan-y">
+        <GestureDetector gesture={gestures}>
           <View
             accessible
             role="img"

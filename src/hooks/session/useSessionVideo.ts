@@ -7,37 +7,43 @@ import { useConfirmedDelete } from '../useConfirmedDelete';
 import { useLongJob, type LongJob } from '../useLongJob';
 
 export interface SessionVideo extends SessionFootage {
-  relinking: Pick<LongJob, 'progress' | 'cancel'>;
-  relink(): Promise<void>;
   remove(): Promise<void>;
 }
 
 export function useSessionVideo(sessionId: string): SessionVideo {
-  const { device } = useServices();
-  const database = useDatabase();
-  const { common, session } = useStrings();
-  const { video } = session;
-  const relinking = useLongJob();
+  const { video } = useStrings().session;
   const confirmedDelete = useConfirmedDelete();
 
   return {
     ...useFootage(sessionId),
-    relinking,
-    async relink() {
-      try {
-        const ran = await relinking.run((job) => relinkVideo(database, device, sessionId, job));
-        if (ran?.result !== 'otherRecording') return;
-        device.dialogs.alert(video.relinkFailed, video.otherRecording);
-      } catch (error) {
-        console.warn(error);
-        device.dialogs.alert(video.relinkFailed, common.errors.nothingChanged);
-      }
-    },
     async remove() {
       await confirmedDelete(
         { title: video.removeTitle, message: video.removeMessage, confirmLabel: video.remove },
         (tx) => removeVideo(tx, sessionId),
       );
+    },
+  };
+}
+
+export function useVideoRelink(
+  sessionId: string,
+): Omit<LongJob, 'run'> & { relink(): Promise<void> } {
+  const { device } = useServices();
+  const database = useDatabase();
+  const { common, session } = useStrings();
+  const { relinkFailed, otherRecording } = session.video;
+  const { run, ...job } = useLongJob();
+
+  return {
+    ...job,
+    async relink() {
+      try {
+        const ran = await run((options) => relinkVideo(database, device, sessionId, options));
+        if (ran?.result === 'otherRecording') device.dialogs.alert(relinkFailed, otherRecording);
+      } catch (error) {
+        console.warn(error);
+        device.dialogs.alert(relinkFailed, common.errors.nothingChanged);
+      }
     },
   };
 }

@@ -11,6 +11,7 @@ import type { SessionLaps } from '../../hooks/session/useSessionLaps';
 import type { SessionVideo } from '../../hooks/session/useSessionVideo';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnits } from '../../hooks/useUnits';
+import { Relinking } from './Relinking';
 
 /** The screen's header, and the row that names the lap. */
 const HEADINGS_HEIGHT = 132;
@@ -38,11 +39,11 @@ export function ChosenLap({ tracedLaps, laps, video }: ChosenLapProps): ReactEle
       />
       <Column style={{ minHeight: height }}>
         {video.missingNames.length > 0 && (
-          <MissingVideo
-            names={video.missingNames}
-            onRelink={video.relink}
-            onRemove={video.remove}
-          />
+          <Relinking sessionId={laps.chosenLap.sessionId}>
+            {(relink) => (
+              <MissingVideo names={video.missingNames} onRelink={relink} onRemove={video.remove} />
+            )}
+          </Relinking>
         )}
         <Loaded query={laps.analysis}>
           {(analysis) => (

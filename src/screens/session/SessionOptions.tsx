@@ -5,6 +5,7 @@ import { useSessionActions } from '../../hooks/session/useSessionActions';
 import type { SessionVideo } from '../../hooks/session/useSessionVideo';
 import type { SessionDetail } from '../../services/analysis/sessionDetail';
 import { ShareSessionRow } from '../backup/ShareSessionRow';
+import { Relinking } from './Relinking';
 
 interface SessionOptionsProps {
   detail: SessionDetail;
@@ -34,7 +35,11 @@ export function SessionOptions({ detail, video }: SessionOptionsProps): ReactEle
         )}
         {hasTrace && <ShareSessionRow sessionId={session.id} />}
         {video.isRemoved && (
-          <ListRow icon="videocam-outline" title={text.video.relink} onPress={video.relink} />
+          <Relinking sessionId={session.id}>
+            {(relink) => (
+              <ListRow icon="videocam-outline" title={text.video.relink} onPress={relink} />
+            )}
+          </Relinking>
         )}
         {video.playable.length > 0 && (
           <ListRow icon="videocam-off-outline" title={text.video.remove} onPress={video.remove} />

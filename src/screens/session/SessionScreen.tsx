@@ -4,7 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LapRow } from '../../components/laps/LapRow';
-import { Column, IconButton, JobProgress, Loaded } from '../../components/ui';
+import { Column, IconButton, Loaded } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { Lap } from '../../domain/rows';
 import { useSessionActions } from '../../hooks/session/useSessionActions';
@@ -31,7 +31,6 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
   const insets = useSafeAreaInsets();
   const laps = useSessionLaps(detail);
   const video = useSessionVideo(session.id);
-  const { progress, cancel } = video.relinking;
   const { editNotes } = useSessionActions(session);
   const list = useRef<FlashListRef<Lap>>(null);
 
@@ -55,11 +54,6 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
           fullScreenGestureEnabled: false,
         }}
       />
-      {progress !== null && (
-        <Column style={styles.job}>
-          <JobProgress label={text.video.relinking} fraction={progress} onCancel={cancel} />
-        </Column>
-      )}
       <FlashList
         ref={list}
         data={detail.laps}
@@ -96,7 +90,6 @@ export function SessionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  job: { padding: space.base },
   footer: { paddingTop: space.tight },
   summary: { paddingBottom: space.tight },
 });

@@ -17,7 +17,8 @@ function optionsOf(routeName: string): NativeStackNavigationOptions {
     return { ...STACK_OPTIONS, presentation: 'modal', headerLeft: () => <CloseButton /> };
   }
   if (routeName === 'record') {
-    return { ...STACK_OPTIONS, headerShown: false, gestureEnabled: false, orientation: 'all' };
+    // With `all`, Android ignores its rotation lock, and a hard corner could turn the screen.
+    return { ...STACK_OPTIONS, headerShown: false, gestureEnabled: false, orientation: 'default' };
   }
   return { ...STACK_OPTIONS, headerShown: routeName !== '(tabs)' };
 }

@@ -5,5 +5,7 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   title: '',
   headerTransparent: false,
   headerBackButtonDisplayMode: 'minimal',
-  orientation: 'portrait',
+  orientation: 'portrait_up',
+  // From iOS 26 a swipe anywhere goes back, which would take drags from graphs and maps.
+  fullScreenGestureEnabled: false,
 };

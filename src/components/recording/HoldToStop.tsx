@@ -30,11 +30,17 @@ export function HoldToStop({ isBusy, onStop }: HoldToStopProps): ReactElement {
     return () => clearTimeout(timer);
   }, [isHeld]);
 
+  function stopAtOnce(): void {
+    if (!isBusy) onStop();
+  }
+
   return (
     <Tappable
       aria-label={recording.stop}
       accessibilityActions={[{ name: 'activate', label: recording.stop }]}
-      onAccessibilityAction={() => !isBusy && onStop()}
+      // TalkBack sends its double tap as the action, and VoiceOver as a tap.
+      onAccessibilityAction={stopAtOnce}
+      onAccessibilityTap={stopAtOnce}
       disabled={isBusy}
       onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}

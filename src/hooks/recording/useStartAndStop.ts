@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -34,14 +34,15 @@ export function useStop(): { isStopping: boolean; stop(): void } {
   const { device, recorder } = useServices();
   const { common, recording } = useStrings();
   const router = useRouter();
+  const navigation = useNavigation();
   const [isStopping, setIsStopping] = useState(false);
 
   function leaveFor(saved: SavedRecording | null): void {
-    if (!saved) {
-      router.back();
-      device.dialogs.alert(recording.nothingRecorded.title, recording.nothingRecorded.message);
-      return;
-    }
+    const { title, message } = recording.nothingRecorded;
+    if (!saved) device.dialogs.alert(title, message);
+    // If the driver went back during the save, the screen replaced here would be Home.
+    if (!navigation.isFocused()) return;
+    if (!saved) return router.back();
     const params = { sessionId: saved.sessionId };
     router.replace({ pathname: '/session/[sessionId]', params });
     if (saved.isLineProvisional) router.push({ pathname: '/edit/line', params });

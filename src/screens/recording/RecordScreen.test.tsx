@@ -224,10 +224,30 @@ describe('in the car', () => {
     expect(liveOn(phone)).not.toBeNull();
   });
 
-  it('is stopped by a screen reader’s double tap', async () => {
+  it('stays on Home when the driver goes back while it is being saved', async () => {
+    const phone = await inTheCar();
+    await drive(phone, fourLoops);
+    let endSync = () => {};
+    const longSync = new Promise<void>((resolve) => (endSync = resolve));
+    void phone.database.write(() => longSync);
+    await holdStop();
+    await screen.findByText('Saving');
+
+    await tap(/^Leave this screen/);
+    endSync();
+
+    expect(await button('Record')).toBeOnTheScreen();
+    expect(await screen.findByText('1:30.000')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'New event' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('is stopped by a double tap with %s', async (_reader, doubleTap) => {
     const phone = await inTheCar();
 
-    await fireEvent(await button('Stop recording'), 'accessibilityAction');
+    await fireEvent(await button('Stop recording'), doubleTap);
 
     await button('Record');
     expect(isGpsRunning(phone)).toBe(false);

@@ -13,6 +13,9 @@ export const typeSize = {
   hero: 48,
 } as const;
 
+/** Android's largest text. An iPhone's reaches 3.6 times, where a lap time outgrows the screen. */
+export const MOST_TEXT_SCALE = 2;
+
 export const fontFamily = { figures: 'SpaceMono-Regular', boldFigures: 'SpaceMono-Bold' } as const;
 
 /** The smallest side of anything that can be tapped. */

@@ -4,6 +4,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { color: 'brandInk', icon: 'information-circle' },
@@ -23,6 +24,8 @@ interface BannerProps {
 export function Banner({ tone, title, message, children }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { color, icon } = TONES[tone];
+  useAnnouncement(title);
+
   return (
     <Card style={{ borderColor: colors[color] }}>
       <Row accessible role="alert" aria-live="polite" align="flex-start">

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stacks';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -21,6 +22,8 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const note = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <Column gap="hair">
       <Text variant="label" color="inkSoft">

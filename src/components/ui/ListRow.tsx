@@ -58,6 +58,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElem
     <Tappable
       role="switch"
       aria-label={row.title}
+      accessibilityHint={row.detail}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../contexts/LanguageContext';
@@ -20,11 +20,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const { common } = useStrings();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const look = { backgroundColor: colors.canvas, borderColor: colors.hairline };
 
   return (
     <Modal
       transparent
-      supportedOrientations={['portrait', 'landscape']}
+      // Given both, an iPhone would turn the sheet over a screen that is held upright.
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -40,7 +43,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[styles.fill, { minHeight: insets.top + space.screen }]}
         />
         <View
-          style={[styles.panel, { backgroundColor: colors.canvas, borderColor: colors.hairline }]}
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, look, { paddingLeft: insets.left, paddingRight: insets.right }]}
         >
           <Row style={styles.header}>
             <Text role="heading" variant="lead" style={styles.fill}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { fontFamily, typeSize, type ColorName } from '../../theme';
+import { fontFamily, MOST_TEXT_SCALE, typeSize, type ColorName } from '../../theme';
 
 export type TextVariant = keyof typeof variants;
 
@@ -20,7 +20,13 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const look = { color: colors[color], textAlign: isCentred ? ('center' as const) : undefined };
-  return <NativeText style={[variants[variant], look, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      style={[variants[variant], look, style]}
+      {...props}
+    />
+  );
 }
 
 const variants = StyleSheet.create({

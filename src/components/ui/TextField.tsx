@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { typeSize } from '../../theme';
+import { MOST_TEXT_SCALE, typeSize } from '../../theme';
 import { Field, useInputBox, type FieldProps } from './Field';
 
 export type TextFieldProps = FieldProps & ComponentProps<typeof TextInput>;
@@ -14,6 +14,7 @@ export function TextField({ label, hint, error, style, ...input }: TextFieldProp
       <TextInput
         aria-label={label}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
         placeholderTextColor={colors.inkSoft}
         style={[
           box,

@@ -13,6 +13,9 @@ const ANY_TYPE = '*/*';
 // A name can hold a track's. Android's URI parser throws on brackets, bars and carets.
 const UNSAFE_IN_FILE_NAME = /[/\\:*?"<>|[\]^]/g;
 
+/** Room for a log, whose name may hold its date. A video takes too long to copy. */
+const MOST_COPIED_BYTES = 100 * 1024 * 1024;
+
 /** iOS hands over a copy, in an inbox that it can empty within minutes. */
 async function moveOutOfInbox({ uri, name }: PickedFile): Promise<PickedFile> {
   if (isDriversOwn(uri)) return { uri, name };
@@ -32,10 +35,24 @@ async function pickDocuments({ multiple }: { multiple: boolean }): Promise<Picke
   return Promise.all((assets ?? []).map(moveOutOfInbox));
 }
 
+/** Android's Recent, Downloads and Drive give an id such as `msf:42`. A copy gets the real name. */
+async function realNameOf(file: File): Promise<string> {
+  if (file.extension !== '' || file.size > MOST_COPIED_BYTES) return file.name;
+  const folder = ensureFolder(new Directory(folders.picked, randomUUID()));
+  try {
+    await file.copy(folder);
+    return folder.info().files?.[0] ?? file.name;
+  } finally {
+    folder.delete();
+  }
+}
+
 /** Only this picker takes a lasting grant from Android, so that a video plays after a restart. */
 async function pickInPlace(): Promise<PickedFile[]> {
   const { result } = await File.pickFileAsync({ mimeTypes: [ANY_TYPE], multipleFiles: true });
-  return (result ?? []).map(({ uri, name }) => ({ uri, name }));
+  return Promise.all(
+    (result ?? []).map(async (file) => ({ uri: file.uri, name: await realNameOf(file) })),
+  );
 }
 
 async function createOutgoing(name: string): Promise<OutgoingFile> {

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../contexts/ServicesContext';
 import { CancelledError, type JobOptions } from '../domain/longJob';
 
 export interface LongJob {
@@ -11,6 +12,7 @@ export interface LongJob {
 
 /** Runs one job at a time, with progress and cancel. Leaving the screen cancels it too. */
 export function useLongJob(): LongJob {
+  const { keepAwake } = useServices().device;
   const [progress, setProgress] = useState<number | null>(null);
   const running = useRef<AbortController | null>(null);
 
@@ -22,12 +24,15 @@ export function useLongJob(): LongJob {
       if (running.current) return null;
       running.current = new AbortController();
       setProgress(0);
+      // A phone that locks itself pauses the job.
+      const letScreenSleep = keepAwake.hold();
       try {
         return { result: await job({ signal: running.current.signal, onProgress: setProgress }) };
       } catch (error) {
         if (error instanceof CancelledError) return null;
         throw error;
       } finally {
+        letScreenSleep();
         running.current = null;
         setProgress(null);
       }

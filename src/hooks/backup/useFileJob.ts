@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { ArchiveRefusal } from '../../domain/backup/archive';
 import { SheetRefusal } from '../../domain/history/sheet';
 import type { JobOptions } from '../../domain/longJob';
@@ -17,7 +16,7 @@ export interface FileJobStatus {
 interface FileJob extends FileJobStatus {
   /** Runs the steps of an action. If one throws, `failure` says why under this title. */
   attempt(title: string, steps: () => Promise<void>): Promise<void>;
-  /** Runs a long step with progress and cancel. The screen stays on, or the phone would pause it. */
+  /** Runs a long step with progress and cancel. */
   run(label: string, step: (options: JobOptions) => Promise<void>): Promise<void>;
 }
 
@@ -35,7 +34,6 @@ function explain(error: unknown, { backup, history, common }: Strings): string {
 
 export function useFileJob(): FileJob {
   const strings = useStrings();
-  const { keepAwake } = useServices().device;
   const { progress, run, cancel } = useLongJob();
   const [label, setLabel] = useState('');
   const [failure, setFailure] = useState<FileJob['failure']>(null);
@@ -49,8 +47,7 @@ export function useFileJob(): FileJob {
     },
     async run(stepLabel, step) {
       setLabel(stepLabel);
-      const letScreenSleep = keepAwake.hold();
-      await run(step).finally(letScreenSleep);
+      await run(step);
     },
   };
 }

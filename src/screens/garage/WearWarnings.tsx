@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   joinFacts,
@@ -13,10 +12,15 @@ import { carName } from '../../domain/names';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { listDueParts } from '../../services/garage/parts';
 
+interface WearWarningsProps {
+  carId?: string;
+  /** Left out in an editor: on an iPhone, a screen opened from one has no back button. */
+  onOpen?(partId: string): void;
+}
+
 /** The parts with under an hour left, on one car or on all. With none, it takes no room. */
-export function WearWarnings({ carId }: { carId?: string }): ReactElement | null {
+export function WearWarnings({ carId, onOpen }: WearWarningsProps): ReactElement | null {
   const strings = useStrings();
-  const router = useRouter();
   const due = useLogbookQuery(['dueParts', carId], (reader) => listDueParts(reader, carId)).data;
   if (!due?.length) return null;
   const words = strings.garage.wear;
@@ -30,7 +34,7 @@ export function WearWarnings({ carId }: { carId?: string }): ReactElement | null
           color={WEAR_COLORS[wear.status]}
           title={words.warning(partName(strings, part), wearState(strings, wear))}
           detail={joinFacts(carName(car), partBrand(part))}
-          onPress={() => router.push(`/consumable/${part.id}`)}
+          onPress={onOpen && (() => onOpen(part.id))}
         />
       ))}
     </RowGroup>

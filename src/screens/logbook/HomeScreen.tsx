@@ -47,7 +47,7 @@ function Actions(): ReactElement {
         />
         <ActionTile icon="download" label={home.import} onPress={() => router.push('/import')} />
       </Row>
-      <WearWarnings />
+      <WearWarnings onOpen={(partId) => router.push(`/consumable/${partId}`)} />
     </Column>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { ExportContents } from '../../domain/backup/archive';
-import { Button, Card, Column, Text } from '../ui';
+import { Button, Card, Column, Remark, Text } from '../ui';
 import { ContentsStats } from './ContentsStats';
-import { Remark } from './Remark';
 
 interface ExportCardProps {
   contents: ExportContents;

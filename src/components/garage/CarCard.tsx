@@ -5,8 +5,7 @@ import { carName } from '../../domain/names';
 import type { CarSummary } from '../../domain/wear/parts';
 import { isDue } from '../../domain/wear/wear';
 import { space, TOUCH_TARGET } from '../../theme';
-import { Card, Column, Divider, Icon, Stat, Tappable, Text } from '../ui';
-import { Pair } from './Pair';
+import { Card, Column, Divider, Icon, Pair, Stat, Tappable, Text } from '../ui';
 import { NamedWearBar } from './WearBar';
 import { drivenHours, joinFacts } from './wearWords';
 

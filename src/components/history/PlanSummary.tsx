@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useLanguage, useStrings } from '../../contexts/LanguageContext';
 import type { HistoryPlan } from '../../domain/history/plan';
 import type { Sheet } from '../../domain/history/sheet';
-import { Remark } from '../backup/Remark';
-import { Button, Card, Column, Row, Stat, Text } from '../ui';
+import { Button, Card, Column, Remark, Row, Stat, Text } from '../ui';
 
 interface PlanSummaryProps {
   sheet: Sheet;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { Remark } from '../backup/Remark';
-import { Button, Column, Text } from '../ui';
+import { Button, Column, Remark, Text } from '../ui';
 import { SheetExample } from './SheetExample';
 
 export function SheetGuide({ onChoose }: { onChoose(): void }): ReactElement {

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { mismatchesOf } from '../../domain/setups/rivals';
 import type { ComparedEvent } from '../../domain/setups/sheet';
-import { Pair } from '../garage/Pair';
 import { joinFacts } from '../garage/wearWords';
 import { TimeGap } from '../laps/TimeGap';
-import { Banner, Button, Card, Column, Text } from '../ui';
+import { Banner, Button, Card, Column, Pair, Text } from '../ui';
 import { LapStat } from './LapStat';
 
 interface PaceComparisonProps {

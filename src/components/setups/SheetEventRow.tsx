@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { SheetEvent } from '../../domain/setups/sheet';
 import { space } from '../../theme';
-import { Pair } from '../garage/Pair';
-import { Button, Column, Row, Text } from '../ui';
+import { Button, Column, Pair, Row, Text } from '../ui';
 import { LapStat } from './LapStat';
 
 interface SheetEventRowProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FormText } from '../../components/forms';
-import { Pair } from '../../components/garage/Pair';
+import { Pair } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { CarEditor } from '../../hooks/garage/useCarEditor';
 

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EditorScreen, FormChoices, FormDate, FormText } from '../../components/forms';
-import { Pair } from '../../components/garage/Pair';
 import { drivenHours } from '../../components/garage/wearWords';
-import { Banner, Button, Choices, Field, Loaded, optionsOf } from '../../components/ui';
+import { Banner, Button, Choices, Field, Loaded, optionsOf, Pair } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { usePartEditor, type PartEditor, type PartTask } from '../../hooks/garage/usePartEditor';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';

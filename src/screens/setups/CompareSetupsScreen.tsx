@@ -1,10 +1,9 @@
 import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Pair } from '../../components/garage/Pair';
 import { joinFacts } from '../../components/garage/wearWords';
 import { DiffTable } from '../../components/setups/DiffTable';
 import { PaceComparison } from '../../components/setups/PaceComparison';
-import { EmptyState, Loaded, Screen, SelectField } from '../../components/ui';
+import { EmptyState, Loaded, Pair, Screen, SelectField } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
 import { diffSheets } from '../../domain/setups/diff';

@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pair } from '../../components/garage/Pair';
 import { SheetSummary } from '../../components/setups/SheetSummary';
-import { Button, ListRow, RowGroup, Section } from '../../components/ui';
+import { Button, ListRow, Pair, RowGroup, Section } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useUnits } from '../../hooks/useUnits';

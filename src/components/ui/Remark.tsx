@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Column, Icon, Row, Text, type IconName } from '../ui';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stacks';
+import { Text } from './Text';
 
 export function Remark({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Row } from '../ui';
+import { Column, Row } from './Stacks';
 
 /** Two things side by side, each in half of the width. */
 export function Pair({

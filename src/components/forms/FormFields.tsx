@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useStrings } from '../../contexts/LanguageContext';
 import {
   Choices,
   DateField,
@@ -36,6 +37,13 @@ export function FormText<Typed extends FieldValues, Values>({
       {...props}
     />
   );
+}
+
+export function FormNotes<Typed extends FieldValues, Values>(
+  field: Bound<Typed, Values>,
+): ReactElement {
+  const { common } = useStrings();
+  return <FormText {...field} label={common.notes} hint={common.notesHint} multiline />;
 }
 
 export function FormDate<Typed extends FieldValues, Values>({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useStrings } from '../../contexts/LanguageContext';
-import { FormDate, FormText } from '../forms';
+import { FormDate, FormNotes, FormText } from '../forms';
 
 interface ModInputsProps<Typed extends FieldValues, Values> {
   control: Control<Typed, unknown, Values>;
@@ -13,7 +13,7 @@ export function ModInputs<Typed extends FieldValues, Values>({
   control,
   pathOf,
 }: ModInputsProps<Typed, Values>): ReactElement {
-  const { common, garage } = useStrings();
+  const { garage } = useStrings();
   return (
     <>
       <FormText
@@ -23,13 +23,7 @@ export function ModInputs<Typed extends FieldValues, Values>({
         placeholder={garage.mod.nameExample}
       />
       <FormDate control={control} name={pathOf('installedOn')} label={garage.mod.installedOn} />
-      <FormText
-        control={control}
-        name={pathOf('notes')}
-        label={common.notes}
-        hint={common.notesHint}
-        multiline
-      />
+      <FormNotes control={control} name={pathOf('notes')} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { EditorScreen, FormDate, FormSelect, FormText } from '../../components/forms';
+import { EditorScreen, FormDate, FormNotes, FormSelect, FormText } from '../../components/forms';
 import { Button, Column, Loaded, type Option } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { carName, placeName } from '../../domain/names';
@@ -25,7 +25,7 @@ function carOptions({ event, cars }: EventEditorData): Option<string>[] {
 
 function EventForm(data: EventEditorData): ReactElement {
   const { event, places } = data;
-  const { common, logbook } = useStrings();
+  const { logbook } = useStrings();
   const words = logbook.event;
   const editor = useEventEditor(data);
   const { control, setValue } = editor.form;
@@ -78,13 +78,7 @@ function EventForm(data: EventEditorData): ReactElement {
           />
         </Column>
       </Column>
-      <FormText
-        control={control}
-        name="notes"
-        label={common.notes}
-        hint={common.notesHint}
-        multiline
-      />
+      <FormNotes control={control} name="notes" />
       {event && (
         <Button
           variant="danger"

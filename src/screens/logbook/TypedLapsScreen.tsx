@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EditorScreen, FormChoices, FormText } from '../../components/forms';
+import { EditorScreen, FormChoices, FormNotes, FormText } from '../../components/forms';
 import { LapSheetPreview } from '../../components/logbook/LapSheetPreview';
 import { Loaded, optionsOf } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
@@ -47,13 +47,7 @@ function TypedLapsForm({
         label={common.conditionsLabel}
         options={optionsOf(common.conditions)}
       />
-      <FormText
-        control={control}
-        name="notes"
-        label={common.notes}
-        hint={common.notesHint}
-        multiline
-      />
+      <FormNotes control={control} name="notes" />
     </EditorScreen>
   );
 }

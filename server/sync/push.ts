@@ -1,3 +1,4 @@
+import { groupBy } from '../../src/domain/groupBy';
 import type { TableName } from '../../src/domain/rows';
 import type { PushReply, UncheckedPush } from '../../src/domain/wire';
 import type { Row, Store, TableRow } from '../store/store';
@@ -28,8 +29,8 @@ async function findRowsNotSent(
 ): Promise<RowsByKey> {
   const rowless = changes.filter(({ row }) => row === null);
   const found: RowsByKey = new Map();
-  for (const table of new Set(rowless.map((change) => change.table))) {
-    const ids = rowless.filter((change) => change.table === table).map(({ rowId }) => rowId);
+  for (const [table, ofTable] of groupBy(rowless, (change) => change.table)) {
+    const ids = ofTable.map(({ rowId }) => rowId);
     const rows = await store.findRows(userId, table, ids);
     for (const row of rows) found.set(keyOf(table, row.id), row);
   }

@@ -1,4 +1,5 @@
 import { min } from 'simple-statistics';
+import { groupBy } from './groupBy';
 import {
   BEST_COUNT,
   bestAverageMs,
@@ -63,7 +64,7 @@ export function allLapTimesMs(driven: readonly Pick<EventLaps, 'lapTimesMs'>[]):
 }
 
 /** The events oldest first. A personal best is faster than every event before it. */
-export function markPersonalBests<Event extends EventBest>(
+function markPersonalBests<Event extends EventBest>(
   events: readonly Event[],
 ): EventProgress<Event>[] {
   const oldestFirst = [...events].sort(
@@ -81,8 +82,7 @@ function groupBySeason<Event extends EventLaps>(
   oldestFirst: EventProgress<Event>[],
 ): Season<Event>[] {
   const seasons: Season<Event>[] = [];
-  for (const year of new Set(oldestFirst.map(({ date }) => seasonOf(date)))) {
-    const events = oldestFirst.filter(({ date }) => seasonOf(date) === year);
+  for (const [year, events] of groupBy(oldestFirst, ({ date }) => seasonOf(date))) {
     const bestLapMs = min(events.map((event) => event.bestLapMs));
     const before = seasons.at(-1);
     const gain = before ? { overYear: before.year, gapMs: bestLapMs - before.bestLapMs } : null;

@@ -1,4 +1,5 @@
 import { sum } from 'simple-statistics';
+import { groupBy } from './groupBy';
 import { type EventLaps, type Progress, progressOf } from './progress';
 
 /** All that the public page may know of an event. */
@@ -24,13 +25,10 @@ function lastDrivenMs({ events }: PublicLayout): number {
 }
 
 function layoutsOf(events: readonly PublicEvent[]): PublicLayout[] {
-  const eventsByLayout = new Map<string, PublicEvent[]>(
-    events.map((event) => [event.layoutId, []]),
-  );
-  for (const event of events) eventsByLayout.get(event.layoutId)!.push(event);
+  const eventsByLayout = groupBy(events, (event) => event.layoutId);
 
   return [...eventsByLayout.values()].flatMap((layoutEvents) => {
-    const { trackName, layoutName } = layoutEvents[0]!;
+    const { trackName, layoutName } = layoutEvents[0];
     const progress = progressOf(layoutEvents);
     return progress ? [{ trackName, layoutName, ...progress }] : [];
   });

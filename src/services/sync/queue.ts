@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { groupBy } from '../../domain/groupBy';
 import { TABLE_NAMES, type Rows, type TableName } from '../../domain/rows';
 import type { Change, PushReply } from '../../domain/wire';
 import { inBatches } from '../database/batches';
@@ -88,11 +89,11 @@ export async function settleItems(reader: Reader, results: readonly Result[]): P
       await query.deleteFrom('syncItems').where('id', 'in', idsOf(answered)).execute();
 
       const refused = batch.filter(({ status }) => status === 'error');
-      for (const reason of new Set(refused.map(({ error }) => error))) {
+      for (const [reason, alike] of groupBy(refused, ({ error }) => error)) {
         await query
           .updateTable('syncItems')
           .set((item) => ({ error: reason ?? '', attempts: item('attempts', '+', 1) }))
-          .where('id', 'in', idsOf(refused.filter(({ error }) => error === reason)))
+          .where('id', 'in', idsOf(alike))
           .execute();
       }
     }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import type { Rows, TableName } from './rows';
 import { epochMs, id } from './rows/fields';
 
 export const slug = z
@@ -59,3 +60,9 @@ export type PushReply = z.infer<typeof pushReply>;
 export type PullReply = z.infer<typeof pullReply>;
 export type ShareRequest = z.infer<typeof shareRequest>;
 export type ShareReply = z.infer<typeof shareReply>;
+
+/** A row as it travels, in either direction. */
+export function changeOf(table: TableName, row: Rows[TableName]): Change {
+  const op = row.deletedAt === null ? 'upsert' : 'delete';
+  return { table, rowId: row.id, op, updatedAt: row.updatedAt, row };
+}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { groupBy } from '../../domain/groupBy';
 import { TABLE_NAMES, type Rows, type TableName } from '../../domain/rows';
-import type { Change, PushReply } from '../../domain/wire';
+import { changeOf, type Change, type PushReply } from '../../domain/wire';
 import { inBatches } from '../database/batches';
 import type { Reader } from '../database/schema';
 
@@ -66,10 +66,7 @@ export async function changesAfter({ query }: Reader, afterId: number): Promise<
       from syncItems as item cross join ${sql.table(table)} as stored on stored.id = item.rowId
       where item.tableName = ${table} and item.id > ${afterId} and item.id <= ${items.at(-1)!.id}
     `.execute(query);
-    for (const { itemId, ...row } of rows) {
-      const op = row.deletedAt === null ? 'upsert' : 'delete';
-      changes.push({ id: itemId, table, rowId: row.id, op, updatedAt: row.updatedAt, row });
-    }
+    for (const { itemId, ...row } of rows) changes.push({ id: itemId, ...changeOf(table, row) });
   }
   return changes.sort((a, b) => a.id - b.id);
 }

@@ -27,3 +27,20 @@ export function createCheckpoint({ onProgress, signal }: JobOptions = {}): Check
     if (signal?.aborted) throw new CancelledError();
   };
 }
+
+/** A checkpoint for one stage of a job, which runs from one fraction of the whole to another. */
+export function stageOf(checkpoint: Checkpoint, from: number, to: number): Checkpoint {
+  return (fraction) => checkpoint(from + fraction * (to - from));
+}
+
+/** A checkpoint that is told how much more of the total is done: bytes, or rows. */
+export type Advance = (amount: number) => Promise<void>;
+
+export function createProgress(total: number, options?: JobOptions): Advance {
+  const checkpoint = createCheckpoint(options);
+  let done = 0;
+  return (amount) => {
+    done += amount;
+    return checkpoint(Math.min(done / total, 1));
+  };
+}

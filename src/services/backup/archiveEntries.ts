@@ -1,10 +1,10 @@
 import { ArchiveRefusal } from '../../domain/backup/archive';
 import type { ByteSource } from '../../domain/byteSource';
 import { LIMITS } from '../../domain/limits';
+import type { Advance } from '../../domain/longJob';
 import { rowSchemas, type Rows, type TableName } from '../../domain/rows';
 import { inBatches } from '../database/batches';
 import { chunkLengthOf } from '../logbook/traceChunks';
-import type { Advance } from './progress';
 import type { ZipEntry } from './zipDirectory';
 import { readEntry, unlessDamaged } from './zipReader';
 

@@ -8,13 +8,12 @@ import {
   type Manifest,
 } from '../../domain/backup/archive';
 import { calendarDateOf } from '../../domain/calendar';
-import type { JobOptions } from '../../domain/longJob';
+import { createProgress, type JobOptions } from '../../domain/longJob';
 import { TABLE_NAMES } from '../../domain/rows';
 import { inBatches } from '../database/batches';
 import type { Reader } from '../database/schema';
 import { loadTraceChunks } from '../logbook/traces';
 import { writeLapsCsv } from './lapsCsv';
-import { createProgress } from './progress';
 import { shareFile } from './shareFile';
 import { takeSnapshot, type Snapshot } from './snapshot';
 import { createZipWriter } from './zipWriter';

@@ -1,10 +1,9 @@
 import type { Restored } from '../../domain/backup/archive';
-import type { JobOptions } from '../../domain/longJob';
+import { createProgress, type JobOptions } from '../../domain/longJob';
 import type { Rows, TableName } from '../../domain/rows';
 import type { Database, Transaction } from '../database/database';
 import { queueRows, storedVersions, storeRows } from '../database/rows';
 import { readArchivedRows, readArchivedTrace } from './archiveEntries';
-import { createProgress } from './progress';
 import { longWrite } from './longWrite';
 import type { Archive } from './openArchive';
 

@@ -1,8 +1,7 @@
 import { carNamed } from '../../domain/history/carNames';
 import type { HistoryPlan } from '../../domain/history/plan';
-import { createCheckpoint, type JobOptions } from '../../domain/longJob';
+import { createCheckpoint, createProgress, type JobOptions } from '../../domain/longJob';
 import { longWrite } from '../backup/longWrite';
-import { createProgress } from '../backup/progress';
 import { inBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { saveRows, type Draft } from '../database/rows';

@@ -3,7 +3,7 @@ import { createEventMatcher, type EventMatch } from '../../domain/history/matchE
 import { findNewLaps } from '../../domain/history/newLaps';
 import type { HistoryPlan, PlannedDay, PlannedEvent, StoredLap } from '../../domain/history/plan';
 import type { DateOrder, SheetLap } from '../../domain/history/sheet';
-import { createCheckpoint, type Checkpoint, type JobOptions } from '../../domain/longJob';
+import { createCheckpoint, stageOf, type Checkpoint, type JobOptions } from '../../domain/longJob';
 import { inBatches } from '../database/batches';
 import type { Transaction } from '../database/database';
 import type { Reader } from '../database/schema';
@@ -69,10 +69,11 @@ export async function planHistory(
   options?: JobOptions,
 ): Promise<HistoryPlan> {
   const checkpoint = createCheckpoint(options);
-  const groups = await groupByEvent(planner, sheet, (share) => checkpoint(share / 2));
+  const groups = await groupByEvent(planner, sheet, stageOf(checkpoint, 0, 0.5));
   const allStoredIds = new Set(groups.flatMap(({ storedIds }) => [...storedIds]));
   const sessionsByEvent = await loadStoredSessions(planner, [...allStoredIds]);
 
+  const comparing = stageOf(checkpoint, 0.5, 1);
   const claimed = new Set<StoredLap>();
   const days: PlannedDay[] = [];
   for (const { event, storedIds, rows } of groups) {
@@ -80,7 +81,7 @@ export async function planHistory(
     const additions = findNewLaps({ event, rows }, stored, claimed);
     const newLapCount = additions.reduce((sum, { laps }) => sum + laps.length, 0);
     days.push({ event, additions, newLapCount, bestLapMs: min(rows.map((row) => row.timeMs)) });
-    await checkpoint(0.5 + days.length / groups.length / 2);
+    await comparing(days.length / groups.length);
   }
   days.sort((a, b) => Number(a.event.date < b.event.date) - Number(a.event.date > b.event.date));
 

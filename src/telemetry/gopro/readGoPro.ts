@@ -1,8 +1,8 @@
 import { sum } from 'simple-statistics';
 import { ImportRefusal } from '../../domain/importRefusal';
-import type { Checkpoint } from '../../domain/longJob';
+import { stageOf, type Checkpoint } from '../../domain/longJob';
 import type { Video } from '../mp4/movie';
-import { READING_SHARE, stageOf } from '../mp4/progress';
+import { READING_SHARE } from '../mp4/readSamples';
 import type { Chapter, Recording } from '../recording';
 import { placeChapters, utcOriginMsOf, type PlacedClip } from './chapters';
 import { readClip, type Clip } from './clip';

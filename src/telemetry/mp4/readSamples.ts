@@ -8,6 +8,9 @@ import type { SamplePlace, SampleTable } from './sampleTable';
 /** Real samples are kilobytes long, so a larger size is a garbled one. */
 const LARGEST_SAMPLE_BYTES = 2 * 1024 * 1024;
 
+/** How much of the progress bar goes to reading samples. Building the trace takes the rest. */
+export const READING_SHARE = 0.9;
+
 export interface Sample {
   place: SamplePlace;
   /** Shorter than the stated size where the file ends inside the sample. */

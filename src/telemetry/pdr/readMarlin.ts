@@ -1,12 +1,11 @@
 import type { ByteSource } from '../../domain/byteSource';
 import { ImportRefusal } from '../../domain/importRefusal';
 import { LIMITS } from '../../domain/limits';
-import type { Checkpoint } from '../../domain/longJob';
+import { stageOf, type Checkpoint } from '../../domain/longJob';
 import { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import { refuseIfDamaged } from '../mp4/fields';
 import type { Movie } from '../mp4/movie';
-import { READING_SHARE, stageOf } from '../mp4/progress';
-import { readSamples } from '../mp4/readSamples';
+import { READING_SHARE, readSamples } from '../mp4/readSamples';
 import type { Recording } from '../recording';
 import { MarlinDecoder } from './MarlinDecoder';
 import { parseMarlinHeader } from './marlinHeader';

@@ -7,7 +7,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import type { Mod } from '../../domain/rows';
 import { useModEditor } from '../../hooks/garage/useModEditor';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { findKept } from '../../services/garage/kept';
+import { findUndeleted } from '../../services/database/rows';
 
 function ModForm({ carId, mod }: { carId: string; mod: Mod | null }): ReactElement {
   const words = useStrings().garage.mod;
@@ -21,7 +21,7 @@ function ModForm({ carId, mod }: { carId: string; mod: Mod | null }): ReactEleme
 }
 
 function StoredModForm({ modId }: { modId: string }): ReactElement {
-  const query = useLogbookQuery(['mod', modId], (reader) => findKept(reader, 'mods', modId));
+  const query = useLogbookQuery(['mod', modId], (reader) => findUndeleted(reader, 'mods', modId));
   return <Loaded query={query}>{(mod) => <ModForm carId={mod.carId} mod={mod} />}</Loaded>;
 }
 

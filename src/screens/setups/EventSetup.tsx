@@ -5,7 +5,7 @@ import { Button, ListRow, Pair, RowGroup, Section } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useUnits } from '../../hooks/useUnits';
-import { findKept } from '../../services/garage/kept';
+import { findUndeleted } from '../../services/database/rows';
 
 /** The section of Event detail that holds the day's setup sheet. */
 export function EventSetup({ eventId }: { eventId: string }): ReactElement | null {
@@ -13,7 +13,7 @@ export function EventSetup({ eventId }: { eventId: string }): ReactElement | nul
   const router = useRouter();
   const { pressureUnit } = useUnits();
   const sheet = useLogbookQuery(['sheet', eventId], (reader) =>
-    findKept(reader, 'setups', eventId),
+    findUndeleted(reader, 'setups', eventId),
   ).data;
   if (sheet === undefined) return null;
 

@@ -25,6 +25,14 @@ export async function findRow<Table extends TableName>(
   return (row as Rows[Table] | undefined) ?? null;
 }
 
+/** Null for a deleted row too. Tracks, layouts and events can outlive that: read their views. */
+export async function findUndeleted<
+  Table extends Exclude<TableName, 'tracks' | 'layouts' | 'events'>,
+>(reader: Reader, table: Table, id: string): Promise<Rows[Table] | null> {
+  const row = await findRow(reader, table, id);
+  return row?.deletedAt === null ? row : null;
+}
+
 export async function getRow<Table extends TableName>(
   reader: Reader,
   table: Table,

@@ -2,10 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { calendarDateOf } from '../../domain/calendar';
 import type { Transaction } from '../database/database';
-import { getRow, saveRows } from '../database/rows';
+import { findUndeleted, getRow, saveRows } from '../database/rows';
 import { findEventOfDay } from '../logbook/eventOfDay';
 import { saveSheet } from '../setups/sheets';
-import { findKept } from './kept';
 
 /**
  * Gives the id of the event on the day after, with the same track, car, organiser and setup.
@@ -18,7 +17,7 @@ export async function addNextDay(tx: Transaction, eventId: string): Promise<stri
   const id = existing?.id ?? tx.newId();
   if (!existing) await saveRows(tx, 'events', [{ ...day, id, organiser }]);
 
-  const sheet = await findKept(tx, 'setups', eventId);
-  if (sheet && !(await findKept(tx, 'setups', id))) await saveSheet(tx, id, sheet);
+  const sheet = await findUndeleted(tx, 'setups', eventId);
+  if (sheet && !(await findUndeleted(tx, 'setups', id))) await saveSheet(tx, id, sheet);
   return id;
 }

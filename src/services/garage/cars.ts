@@ -3,13 +3,12 @@ import type { SheetEvent } from '../../domain/setups/sheet';
 import { HOUR_MS } from '../../domain/wear/driving';
 import type { CarSummary } from '../../domain/wear/parts';
 import type { Transaction } from '../database/database';
-import { deletionTime, editRow, saveRows } from '../database/rows';
+import { deletionTime, editRow, findUndeleted, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { addCar, listCars, type GarageCar } from '../logbook/cars';
 import { editDriver, loadDriver } from '../logbook/driver';
 import { listSheetEvents } from '../setups/sheets';
 import { loadDriving } from './driving';
-import { findKept } from './kept';
 import { deleteMod, listMods, saveMod, type ModFields } from './mods';
 import { listFittedParts } from './parts';
 
@@ -48,7 +47,7 @@ export type CarFields = Pick<Car, 'make' | 'model' | 'year' | 'nickname'>;
 export type CarWithMods = Car & { mods: Mod[] };
 
 export async function loadCarWithMods(reader: Reader, carId: string): Promise<CarWithMods | null> {
-  const car = await findKept(reader, 'cars', carId);
+  const car = await findUndeleted(reader, 'cars', carId);
   return car && { ...car, mods: await listMods(reader, carId) };
 }
 

@@ -4,10 +4,10 @@ import { HOUR_MS, type Driving } from '../../domain/wear/driving';
 import { byUrgency, doSameJob, type FittedPart, type PastPart } from '../../domain/wear/parts';
 import { hoursLasted } from '../../domain/wear/partTimes';
 import { isDue, wearOf } from '../../domain/wear/wear';
+import { findUndeleted } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { listCars } from '../logbook/cars';
 import { loadDriving } from './driving';
-import { findKept } from './kept';
 
 /** The parts on a car, the most urgent first. */
 export async function listFittedParts(reader: Reader, carId: string): Promise<FittedPart[]> {
@@ -79,8 +79,8 @@ export interface PartPage {
 }
 
 export async function loadPartPage(reader: Reader, partId: string): Promise<PartPage | null> {
-  const part = await findKept(reader, 'consumables', partId);
-  const car = part && (await findKept(reader, 'cars', part.carId));
+  const part = await findUndeleted(reader, 'consumables', partId);
+  const car = part && (await findUndeleted(reader, 'cars', part.carId));
   if (!part || !car) return null;
   const driving = await loadDriving(reader, car.id, [part]);
   const { replacedOn } = part;
@@ -99,9 +99,9 @@ export async function loadPartToEdit(
   reader: Reader,
   ids: { carId?: string; partId?: string },
 ): Promise<PartToEdit | null> {
-  const part = ids.partId ? await findKept(reader, 'consumables', ids.partId) : null;
+  const part = ids.partId ? await findUndeleted(reader, 'consumables', ids.partId) : null;
   const carId = ids.partId ? part?.carId : ids.carId;
-  if (!carId || !(await findKept(reader, 'cars', carId))) return null;
+  if (!carId || !(await findUndeleted(reader, 'cars', carId))) return null;
   const { totalMs } = await loadDriving(reader, carId, []);
   return { carId, part, carHours: totalMs / HOUR_MS };
 }

@@ -1,7 +1,7 @@
 import { calendarDateOf, middayOf } from '../../domain/calendar';
 import type { Session } from '../../domain/rows';
 import type { Transaction } from '../database/database';
-import { findRow, getRow } from '../database/rows';
+import { findUndeleted, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { listLaps, setLapValid } from './laps';
 import { saveSession } from './sessions';
@@ -12,8 +12,8 @@ export async function loadTypedSession(
   reader: Reader,
   sessionId: string,
 ): Promise<TypedSession | null> {
-  const session = await findRow(reader, 'sessions', sessionId);
-  if (session?.source !== 'manual' || session.deletedAt) return null;
+  const session = await findUndeleted(reader, 'sessions', sessionId);
+  if (session?.source !== 'manual') return null;
   const laps = await listLaps(reader, sessionId);
   return { ...session, lapTimesMs: laps.map((lap) => lap.timeMs) };
 }

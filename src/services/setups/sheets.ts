@@ -3,9 +3,15 @@ import { nearestTo } from '../../domain/setups/rivals';
 import { BLANK_SHEET, type Sheet, type SheetEvent } from '../../domain/setups/sheet';
 import type { PressureUnit } from '../../domain/units';
 import type { Transaction } from '../database/database';
-import { deletionTime, editRow, getRow, saveRows, type Draft } from '../database/rows';
+import {
+  deletionTime,
+  editRow,
+  findUndeleted,
+  getRow,
+  saveRows,
+  type Draft,
+} from '../database/rows';
 import type { Reader } from '../database/schema';
-import { findKept } from '../garage/kept';
 import { loadDriver } from '../logbook/driver';
 
 /**
@@ -58,7 +64,7 @@ export async function openSheet(reader: Reader, eventId: string): Promise<Opened
     .executeTakeFirst();
   if (!event) return null;
   const { pressureUnit } = await loadDriver(reader);
-  const saved = await findKept(reader, 'setups', eventId);
+  const saved = await findUndeleted(reader, 'setups', eventId);
   if (saved) return { sheet: saved, isSaved: true, copiedFrom: null, pressureUnit };
 
   const carsSheets = event.carId ? await listSheetEvents(reader, event.carId) : [];

@@ -6,6 +6,11 @@ export function formatLapTime(timeMs: number): string {
   return `${minutes}:${seconds.padStart(6, '0')}`;
 }
 
+/** `1:54.6`, cut off and not rounded, as on a running stopwatch. */
+export function formatToTenths(timeMs: number): string {
+  return formatLapTime(timeMs).slice(0, -2);
+}
+
 /** `−0.412` or `+0.087` */
 export function formatGap(gapMs: number, decimals = 3): string {
   const seconds = (Math.abs(gapMs) / 1000).toFixed(decimals);

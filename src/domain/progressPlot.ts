@@ -1,5 +1,5 @@
 import { extent } from 'simple-statistics';
-import { formatLapTime } from './lapTime';
+import { formatToTenths } from './lapTime';
 import { type EventLaps, type EventProgress, type Progress, seasonOf } from './progress';
 import { timeTicksMs } from './timeAxis';
 
@@ -83,10 +83,10 @@ export function plotOf<Event extends EventLaps>({
       return { x, y: shareBetween(event.bestLapMs, timeRange), year: season.year, event };
     }),
   );
-  const ticks = ticksMs.map((timeMs) => {
-    const toTenths = formatLapTime(timeMs).slice(0, -2);
-    return { y: shareBetween(timeMs, timeRange), label: toTenths };
-  });
+  const ticks = ticksMs.map((timeMs) => ({
+    y: shareBetween(timeMs, timeRange),
+    label: formatToTenths(timeMs),
+  }));
   return { points, ticks, bands: seasons.map(({ year }) => year).map(bandOf) };
 }
 

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { calendarDateOf } from './calendar';
+import { calendarDateOf, utcDateOf } from './calendar';
 import type { Trace } from './traces/trace';
 
 const DEGREES_AN_HOUR = 15;
@@ -7,7 +7,7 @@ const DEGREES_AN_HOUR = 15;
 /** The date at the track, told from its longitude, since the phone may be home again by now. */
 export function dateAtTrack(epochMs: number, trace: Trace): string {
   const sunTimeMs = epochMs + (trace.lon[0]! / DEGREES_AN_HOUR) * millisecondsInHour;
-  return new Date(sunTimeMs).toISOString().slice(0, 10);
+  return utcDateOf(sunTimeMs);
 }
 
 /** The same time of day on a date. An instant that is on it, at the track or here, stays. */

@@ -1,16 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Sheet } from '../../components/ui';
 import { useLanguage, useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { calendarDateOf } from '../../domain/calendar';
+import { calendarDateOf, middayOf } from '../../domain/calendar';
 import type { DatePickerProps } from '../views';
 
 /** The pickers deal in instants. No change of the clocks moves local noon into another day. */
 function noonOn(calendarDate: string): Date {
-  return parseISO(`${calendarDate}T12:00`);
+  return new Date(middayOf(calendarDate));
 }
 
 /** The dialog takes its theme from `Appearance`, and its month names from the phone. */

@@ -1,4 +1,5 @@
 import { isExists } from 'date-fns/isExists';
+import { utcDateOf } from '../calendar';
 import { plainText } from './plainText';
 import type { DateOrder, SheetDate } from './sheet';
 
@@ -25,7 +26,7 @@ function isoDate(yearText: string, month: number, day: number): string | null {
   const century = Number(yearText) < FIRST_YEAR % 100 ? '20' : '19';
   const year = Number(yearText.length === 2 ? century + yearText : yearText);
   if (year < FIRST_YEAR || year > LAST_YEAR || !isExists(year, month - 1, day)) return null;
-  return new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
+  return utcDateOf(Date.UTC(year, month - 1, day));
 }
 
 /** Spreadsheets count days from 30 December 1899. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BigFigure } from '../../components/recording/BigFigure';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatToTenths } from '../../domain/lapTime';
 import { useElapsedMs } from '../../hooks/recording/useElapsedMs';
 
 /** The running lap time, to a tenth. Nothing else renders when it ticks. */
@@ -9,5 +9,5 @@ export function LapClock({ startSteadyMs }: { startSteadyMs: number | null }): R
   const { common } = useStrings();
   const elapsedMs = useElapsedMs(startSteadyMs);
   if (elapsedMs === null) return <BigFigure text={common.none} characters={6} color="inkSoft" />;
-  return <BigFigure text={formatLapTime(elapsedMs).slice(0, -2)} characters={6} />;
+  return <BigFigure text={formatToTenths(elapsedMs)} characters={6} />;
 }

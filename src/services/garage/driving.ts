@@ -1,5 +1,5 @@
 import { sum } from 'simple-statistics';
-import { middayOf } from '../../domain/calendar';
+import { middayOf, utcDateOf } from '../../domain/calendar';
 import type { Consumable, Session } from '../../domain/rows';
 import { HOUR_MS, type Driving, type Run } from '../../domain/wear/driving';
 import { measurementOf } from '../../domain/wear/partTimes';
@@ -84,7 +84,7 @@ async function listEventsSince(
     .selectFrom('eventTotals')
     .select(['eventId', 'date', 'drivenMs'])
     .where('carId', '=', carId)
-    .where('date', '>=', new Date(firstDay * DAY_MS).toISOString().slice(0, 10))
+    .where('date', '>=', utcDateOf(firstDay * DAY_MS))
     .execute();
 }
 

@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/Device';
 import { languageFor, locales, type LanguageChoice, type Strings } from '../i18n';
-
-const STORAGE_KEY = 'preferences';
+import { storedJson } from './storedJson';
 
 /** Choices that belong to this phone and not to an account. */
 export interface PreferenceValues {
@@ -32,18 +31,19 @@ export function createPreferences({
   system,
   appearance,
 }: Pick<Device, 'storage' | 'system' | 'appearance'>): Preferences {
+  const saved = storedJson<PreferenceValues>(storage, 'preferences');
   const store = createStore(() => DEFAULTS);
   store.subscribe(({ theme }) => appearance.follow(theme));
 
   return {
     store,
     async load() {
-      const saved = await storage.get(STORAGE_KEY);
-      if (saved) store.setState(JSON.parse(saved));
+      const values = await saved.read();
+      if (values) store.setState(values);
     },
     async set(changes) {
       store.setState(changes);
-      await storage.set(STORAGE_KEY, JSON.stringify(store.getState()));
+      await saved.write(store.getState());
     },
     strings: () => locales[languageFor(store.getState().language, system.languageCodes())],
   };

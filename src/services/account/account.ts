@@ -4,10 +4,10 @@ import type { SignInReply } from '../../domain/wire';
 import type { Database } from '../database/database';
 import type { Databases } from '../database/databases';
 import { findRunningSession } from '../recording/sessionRows';
+import { storedJson } from '../storedJson';
 import { createLogbookFiles, type AccountUser } from './logbookFiles';
 import type { DriverServer, Server } from './server';
 import { isServerError, ServerError } from './serverError';
-import { storedJson } from './storedJson';
 import { createTokens } from './tokens';
 
 export type SignInOutcome = 'signedIn' | 'cancelled' | 'offline' | 'failed';

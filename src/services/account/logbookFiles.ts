@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import type { Databases } from '../database/databases';
 import { findRow } from '../database/rows';
 import { seedDriver } from '../logbook/driver';
-import { storedJson } from './storedJson';
+import { storedJson } from '../storedJson';
 
 export type AccountUser = SignInReply['user'];
 

@@ -1,7 +1,7 @@
 import type { Device } from '../../device/Device';
+import { storedJson } from '../storedJson';
 import type { Server } from './server';
 import { isServerError } from './serverError';
-import { storedJson } from './storedJson';
 
 /** The tokens in the keychain: the one in use, and retired ones that the server still accepts. */
 export interface Tokens {

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../device/Device';
+import type { KeyValueStore } from '../device/Device';
 
 export interface StoredJson<Value> {
   read(): Promise<Value | null>;

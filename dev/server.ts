@@ -1,11 +1,12 @@
 import { closeOnSignals } from '../server/shutdown';
 import { DATABASE_URL } from '../test/postgres';
 import { startDevServer } from './devServer';
+import { PORTS } from './ports';
 
 async function main(): Promise<void> {
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,
-    port: Number(process.env.PORT || 3000),
+    port: Number(process.env.PORT || PORTS.server),
     host: process.env.HOST || undefined,
   });
   closeOnSignals(server.close);

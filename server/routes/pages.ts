@@ -12,7 +12,7 @@ import { statsPage } from '../pages/statsPage';
 import { statsPageUrl } from './share';
 
 const LOGO_FILE = join(__dirname, '../../assets/images/logo.png');
-const FONT_FILE = require.resolve('@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf');
+const FONT_FILE = join(__dirname, '../../assets/fonts/SpaceMono-Bold.ttf');
 
 function sendPage(reply: FastifyReply, page: SafeHtml): FastifyReply {
   return reply.type('text/html; charset=utf-8').send(page.toString());

@@ -32,6 +32,14 @@ describe('the guide lap', () => {
     expect((await findGuideLap(database, layoutId))!.id).toBe(firstDaysBest);
   });
 
+  it('comes from the next day once the first has no valid lap', async () => {
+    const [onlyLap] = await drive('2026-05-01', [95]);
+    const [nextDaysBest] = await drive('2027-05-01', [90]);
+    await database.write((tx) => setLapValid(tx, onlyLap!, false));
+
+    expect((await findGuideLap(database, layoutId))!.id).toBe(nextDaysBest);
+  });
+
   it('is a logger’s lap rather than an earlier one by phone', async () => {
     await drive('2026-05-01', [90]);
     const [byLogger] = await drive('2027-05-01', [95], { rateHz: 10 });

@@ -73,18 +73,33 @@ export async function findTracedLaps(
   return laps.sort((a, b) => lapIds.indexOf(a.id) - lapIds.indexOf(b.id));
 }
 
+function findFirstDaysBest(
+  reader: Reader,
+  layoutId: string,
+  leastRateHz: number,
+): Promise<LoggedLap | undefined> {
+  const firstTracedDate = reader.query
+    .selectFrom('eventTotals')
+    .select(({ fn }) => fn.min('date').as('date'))
+    .where('layoutId', '=', layoutId)
+    .where('finestTraceHz', '>=', leastRateHz);
+  return countedTracedLaps(reader, layoutId)
+    .where('date', '>=', firstTracedDate)
+    .where(sql`ifnull(rateHz, 0)`, '>=', leastRateHz)
+    .where('invalidReason', 'is', null)
+    .orderBy('date')
+    .orderBy('timeMs')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /**
  * The lap that gives a layout its sectors and corners: the best of the first day there, so that a
  * new personal best renumbers nothing. A logger's lap is taken over a phone's.
  */
 export async function findGuideLap(reader: Reader, layoutId: string): Promise<LoggedLap | null> {
-  const firstDaysBest = countedTracedLaps(reader, layoutId)
-    .where('invalidReason', 'is', null)
-    .orderBy('date')
-    .orderBy('timeMs')
-    .limit(1);
-  const fine = await firstDaysBest.where('rateHz', '>=', FINE_RATE_HZ).executeTakeFirst();
-  return fine ?? (await firstDaysBest.executeTakeFirst()) ?? null;
+  const fine = await findFirstDaysBest(reader, layoutId, FINE_RATE_HZ);
+  return fine ?? (await findFirstDaysBest(reader, layoutId, 0)) ?? null;
 }
 
 export interface FastestLap extends LoggedLap {
@@ -107,7 +122,16 @@ export async function personalBestMsAt(
 }
 
 export async function findFastestLap(reader: Reader, layoutId: string): Promise<FastestLap | null> {
+  const fastestEventId = reader.query
+    .selectFrom('eventTotals')
+    .select('eventId')
+    .where('layoutId', '=', layoutId)
+    .where('bestTracedLapMs', 'is not', null)
+    .orderBy('bestTracedLapMs')
+    .orderBy('date')
+    .limit(1);
   const lap = await countedTracedLaps(reader, layoutId)
+    .where('events.id', '=', fastestEventId)
     .orderBy('timeMs')
     .orderBy('startedAt')
     .limit(1)

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { EditorScreen, FormDate, FormNotes, FormSelect, FormText } from '../../components/forms';
+import { carOptions, placeOptions } from '../../components/logbook/options';
 import { Button, Column, Loaded, type Option } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { carName, placeName } from '../../domain/names';
 import {
   useEventEditor,
   useEventEditorData,
@@ -17,8 +17,8 @@ import { WearWarnings } from '../garage/WearWarnings';
 import { AddPlaceSheet } from './AddPlaceSheet';
 
 /** The garage's cars, and the event's own if that has since been removed. */
-function carOptions({ event, cars }: EventEditorData): Option<string>[] {
-  const options = cars.map((car) => ({ value: car.id, label: carName(car) }));
+function carsToChoose({ event, cars }: EventEditorData): Option<string>[] {
+  const options = carOptions(cars);
   if (!event?.carId || cars.some(({ id }) => id === event.carId)) return options;
   return [...options, { value: event.carId, label: event.carName ?? '' }];
 }
@@ -41,10 +41,7 @@ function EventForm(data: EventEditorData): ReactElement {
           control={control}
           name="layoutId"
           label={words.place}
-          options={places.map(({ id, trackName, name }) => ({
-            value: id,
-            label: placeName(trackName, name),
-          }))}
+          options={placeOptions(places)}
         />
         <Button
           variant="quiet"
@@ -58,7 +55,7 @@ function EventForm(data: EventEditorData): ReactElement {
           control={control}
           name="carId"
           label={words.car}
-          options={[...carOptions(data), { value: null, label: words.noCar }]}
+          options={[...carsToChoose(data), { value: null, label: words.noCar }]}
         />
         <Button
           variant="quiet"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { carOptions, placeOptions } from '../../components/logbook/options';
 import { ListRow, RowGroup, SelectField, TextField } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { LIMITS } from '../../domain/limits';
@@ -20,12 +21,9 @@ export function DestinationFields({ paddock, choice }: DestinationFieldsProps): 
   const places = [
     ...(isLocating ? [{ value: FIND_BY_GPS, label: recording.findTrack }] : []),
     { value: null, label: recording.newTrack },
-    ...paddock.places.map(({ id, trackName, name }) => ({
-      value: id,
-      label: placeName(trackName, name),
-    })),
+    ...placeOptions(paddock.places),
   ];
-  const cars = paddock.cars.map((car) => ({ value: car.id, label: carName(car) }));
+  const cars = carOptions(paddock.cars);
   const eventHint = choice.hasEventToday ? recording.joinsEvent : recording.startsEvent;
   const trackHint = isLocating ? recording.findTrackHint : recording.newTrackHint;
 

@@ -1,6 +1,6 @@
 import { useStrings } from '../contexts/LanguageContext';
-import { useServices } from '../contexts/ServicesContext';
 import type { Transaction } from '../services/database/database';
+import { useDialogs } from './useDialogs';
 import { useLogbookWrite } from './useLogbookWrite';
 
 /** Asks, then deletes, and says whether it did. */
@@ -10,14 +10,13 @@ export type ConfirmedDelete = (
 ) => Promise<boolean>;
 
 export function useConfirmedDelete(): ConfirmedDelete {
-  const { dialogs } = useServices().device;
+  const dialogs = useDialogs();
   const { common } = useStrings();
   const write = useLogbookWrite();
 
   return async (question, work) => {
     const isConfirmed = await dialogs.confirm({
       confirmLabel: common.delete,
-      cancelLabel: common.cancel,
       isDestructive: true,
       ...question,
     });

@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
 import { useStrings } from '../contexts/LanguageContext';
-import { useDatabase, useServices } from '../contexts/ServicesContext';
+import { useDatabase } from '../contexts/ServicesContext';
 import { CancelledError } from '../domain/longJob';
 import type { Transaction } from '../services/database/database';
-import { isDiskFull } from '../services/database/diskFull';
+import { useDialogs } from './useDialogs';
 
 /** Gives the work's result, or null if it was cancelled or failed. The driver is told of a failure. */
 export type LogbookWrite = <Result>(
@@ -12,23 +11,17 @@ export type LogbookWrite = <Result>(
 
 export function useLogbookWrite(): LogbookWrite {
   const database = useDatabase();
-  const { dialogs } = useServices().device;
+  const dialogs = useDialogs();
   const { errors } = useStrings().common;
 
-  return useCallback(
-    async (work) => {
-      try {
-        return { result: await database.write(work) };
-      } catch (error) {
-        if (error instanceof CancelledError) return null;
-        console.warn(error);
-        dialogs.alert(
-          errors.saveFailed,
-          isDiskFull(error) ? errors.diskFull : errors.nothingChanged,
-        );
-        return null;
-      }
-    },
-    [database, dialogs, errors],
-  );
+  return async (work) => {
+    try {
+      return { result: await database.write(work) };
+    } catch (error) {
+      if (error instanceof CancelledError) return null;
+      console.warn(error);
+      dialogs.alertFailure(errors.saveFailed, error);
+      return null;
+    }
+  };
 }

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useDatabase, useServices } from '../../contexts/ServicesContext';
-import type { Question } from '../../device/Device';
 import { isServerError, ServerError } from '../../services/account/serverError';
 import { findRunningSession } from '../../services/recording/sessionRows';
 import { summariseQueue } from '../../services/sync/queue';
+import { useDialogs, type ShortQuestion } from '../useDialogs';
 
 interface Leaving {
   signOut(): void;
@@ -14,17 +14,17 @@ interface Leaving {
 
 /** Signing out and deleting the account. Each asks first, and neither may cut a recording short. */
 export function useLeaving(): Leaving {
-  const { account, device } = useServices();
-  const { alert, confirm } = device.dialogs;
+  const { account } = useServices();
+  const { alert, confirm } = useDialogs();
   const database = useDatabase();
   const { account: strings, common } = useStrings();
 
-  async function mayLeave(question: Omit<Question, 'cancelLabel'>): Promise<boolean> {
+  async function mayLeave(question: ShortQuestion): Promise<boolean> {
     if (await findRunningSession(database)) {
       alert(strings.stopRecordingFirst.title, strings.stopRecordingFirst.message);
       return false;
     }
-    return confirm({ ...question, cancelLabel: common.cancel });
+    return confirm(question);
   }
 
   const signOut = useMutation({
@@ -34,7 +34,6 @@ export function useLeaving(): Leaving {
         title: strings.signOutTitle,
         message: total > 0 ? strings.signOutUnsent(total) : strings.signOutMessage,
         confirmLabel: strings.signOut,
-        isDestructive: false,
       });
       if (isConfirmed) await account.signOut();
     },

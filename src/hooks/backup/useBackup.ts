@@ -9,6 +9,7 @@ import { exportArchive } from '../../services/backup/exportArchive';
 import { openArchive } from '../../services/backup/openArchive';
 import { withPickedDocument } from '../../services/backup/pickedDocument';
 import { restoreArchive } from '../../services/backup/restoreArchive';
+import { useDialogs } from '../useDialogs';
 import { useLogbookQuery } from '../useLogbookQuery';
 import { useFileJob, type FileJobStatus } from './useFileJob';
 
@@ -22,6 +23,7 @@ interface Backup extends FileJobStatus {
 export function useBackup(): Backup {
   const database = useDatabase();
   const { device } = useServices();
+  const dialogs = useDialogs();
   const { backup, common } = useStrings();
   const { attempt, run, ...status } = useFileJob();
   const [restored, setRestored] = useState<Restored | null>(null);
@@ -29,12 +31,10 @@ export function useBackup(): Backup {
 
   async function restoreFrom(file: ByteSource): Promise<void> {
     const archive = await openArchive(file);
-    const isConfirmed = await device.dialogs.confirm({
+    const isConfirmed = await dialogs.confirm({
       title: backup.restore.question(common.date(archive.exportedAt)),
       message: backup.restore.warning,
       confirmLabel: backup.restore.confirm,
-      cancelLabel: common.cancel,
-      isDestructive: false,
     });
     if (!isConfirmed) return;
     await run(backup.restore.working, (options) =>

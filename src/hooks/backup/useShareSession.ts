@@ -1,7 +1,7 @@
 import { useStrings } from '../../contexts/LanguageContext';
 import { useDatabase, useServices } from '../../contexts/ServicesContext';
 import { shareSession } from '../../services/backup/shareSession';
-import { isDiskFull } from '../../services/database/diskFull';
+import { useDialogs } from '../useDialogs';
 import { useLongJob } from '../useLongJob';
 
 interface SessionSharing {
@@ -11,8 +11,9 @@ interface SessionSharing {
 
 export function useShareSession(sessionId: string): SessionSharing {
   const database = useDatabase();
-  const { files, dialogs } = useServices().device;
-  const { backup, common } = useStrings();
+  const { files } = useServices().device;
+  const dialogs = useDialogs();
+  const { backup } = useStrings();
   const job = useLongJob();
 
   async function share(): Promise<void> {
@@ -20,8 +21,7 @@ export function useShareSession(sessionId: string): SessionSharing {
       await job.run((options) => shareSession(database, files, sessionId, options));
     } catch (error) {
       console.warn(error);
-      const { diskFull, nothingChanged } = common.errors;
-      dialogs.alert(backup.vbo.failed, isDiskFull(error) ? diskFull : nothingChanged);
+      dialogs.alertFailure(backup.vbo.failed, error);
     }
   }
 

@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { useServices } from '../../contexts/ServicesContext';
+import { useDialogs } from '../useDialogs';
 
 export interface DiscardGuard {
   /** Call just before leaving on purpose, such as after a save or a delete. */
@@ -12,7 +12,7 @@ export interface DiscardGuard {
 
 /** Asks before the screen closes with unsaved edits, by button, gesture or Android's back key. */
 export function useDiscardGuard(hasEdits: boolean): DiscardGuard {
-  const { dialogs } = useServices().device;
+  const dialogs = useDialogs();
   const { form } = useStrings().common;
   const [isLeaving, setIsLeaving] = useState(false);
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { parseDecimal } from '../../domain/text/parseDecimal';
 import type { MeasuredPart } from '../../domain/wear/wear';
 import { measurePart } from '../../services/garage/partChanges';
 import { optionalNumber } from '../forms/fields';
 import { useEditor, type Editor } from '../forms/useEditor';
+import { useDialogs } from '../useDialogs';
 import { MEASUREMENT_RANGE } from './partSchema';
 
 export function useMeasure(
@@ -14,7 +14,7 @@ export function useMeasure(
 ): Editor<{ value: string }, { value: number }> {
   const strings = useStrings();
   const { common, garage } = strings;
-  const { dialogs } = useServices().device;
+  const dialogs = useDialogs();
   const editor = useEditor({
     schema: z.object({
       value: optionalNumber(strings, MEASUREMENT_RANGE).pipe(z.number(common.form.required)),
@@ -33,8 +33,6 @@ export function useMeasure(
         amount(part.currentValue, part.unit),
       ),
       confirmLabel: garage.measure.roseConfirm,
-      cancelLabel: common.cancel,
-      isDestructive: false,
     });
   }
 

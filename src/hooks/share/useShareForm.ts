@@ -15,6 +15,7 @@ import {
 import { slugOfTyped } from '../../services/account/typedSlug';
 import { requiredName } from '../forms/fields';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
+import { useDialogs } from '../useDialogs';
 import { SHARE_CHECK_KEY } from './useShare';
 
 type Fields = { displayName: string; slug: string };
@@ -46,6 +47,7 @@ export function useShareForm(saved: ShareSettings): ShareForm {
   const services = useServices();
   const database = useDatabase();
   const strings = useStrings();
+  const dialogs = useDialogs();
   const queries = useQueryClient();
   const savedFields = { displayName: saved.displayName, slug: saved.slug ?? '' };
   const { control, formState, handleSubmit, reset, setError } = useForm({
@@ -59,9 +61,9 @@ export function useShareForm(saved: ShareSettings): ShareForm {
   const saving = useMutation({
     mutationFn: (wanted: WantedShare) => saveShareSettings(services, database, wanted),
     onError(error) {
-      const { saveFailed, nothingChanged } = strings.common.errors;
-      const reason = error instanceof ServerError ? strings.share.notSaved : nothingChanged;
-      services.device.dialogs.alert(saveFailed, reason);
+      const { saveFailed } = strings.common.errors;
+      if (error instanceof ServerError) dialogs.alert(saveFailed, strings.share.notSaved);
+      else dialogs.alertFailure(saveFailed, error);
       // If only the answer was lost, the server did save it.
       void queries.invalidateQueries({ queryKey: SHARE_CHECK_KEY });
     },

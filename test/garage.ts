@@ -1,6 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { consumableRow, type Consumable } from '../src/domain/rows';
-import { HOUR_MS, type Driving, type Run } from '../src/domain/wear/driving';
+import type { Driving, Run } from '../src/domain/wear/driving';
 import type { Database } from '../src/services/database/database';
 import { editRow } from '../src/services/database/rows';
 import { addPart, type PartFields } from '../src/services/garage/partChanges';
@@ -79,7 +80,7 @@ export async function givenTrackCar(database: Database, clock: TestClock) {
         source: 'gpsLogger',
         startedAt: new Date(start).toISOString(),
       });
-      const durationMs = Math.round(hours * HOUR_MS);
+      const durationMs = Math.round(hours * millisecondsInHour);
       await write((tx) => editRow(tx, 'sessions', id, { durationMs }));
     },
     /** Adds an event with a setup sheet, and gives its id. */

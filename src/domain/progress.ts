@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { min } from 'simple-statistics';
 import { groupBy } from './groupBy';
 import {
@@ -8,7 +9,6 @@ import {
   paceTrendSecondsPerMonth,
 } from './stats';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** A trend over fewer days than this is stretched to make a month, so it says little. */
 export const SHORT_TREND_DAYS = 30;
 
@@ -97,7 +97,11 @@ function paceTrendOf(oldestFirst: readonly EventBest[]): PaceTrend {
     return { kind: oldestFirst.length < 3 ? 'tooFewEvents' : 'oneDate' };
 
   const spanMs = Date.parse(oldestFirst.at(-1)!.date) - Date.parse(oldestFirst[0]!.date);
-  return { kind: 'slope', secondsPerMonth, isShortSpan: spanMs < SHORT_TREND_DAYS * DAY_MS };
+  return {
+    kind: 'slope',
+    secondsPerMonth,
+    isShortSpan: spanMs < SHORT_TREND_DAYS * millisecondsInDay,
+  };
 }
 
 /** How a driver has got on over these events at one layout, or null if none has a lap. */

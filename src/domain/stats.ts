@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { linearRegression, mean, standardDeviation } from 'simple-statistics';
 
-const MONTH_MS = 30.4375 * 24 * 60 * 60 * 1000;
+const MONTH_MS = 30.4375 * millisecondsInDay;
 
 /** How many laps a best-N average may take. */
 export const BEST_COUNT = { min: 3, max: 10, initial: 5 } as const;

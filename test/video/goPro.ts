@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { durationMsOf, type Trace } from '../../src/domain/traces/trace';
 import { fixesOf, type DrivenFix } from '../driving';
 import { bytesIn, float32, int16, int32, int64, int8, join, text, zeros } from './bytes';
@@ -6,7 +7,6 @@ import { layOutMp4, type Mp4Options } from './mp4';
 export const PAYLOAD_MS = 1001;
 export const FILMED_AT_MS = Date.parse('2026-05-16T10:30:00Z');
 const FIRST_FRAME_STAMP_MS = 63.5;
-const DAY_MS = 86_400_000;
 
 const CAMERAS = {
   hero5: { hasStamps: false, gpsKeys: ['GPS5'] },
@@ -92,7 +92,7 @@ function gpsItems(key: string, fixes: DrivenFix[], options: GoProOptions) {
   }
   const readings = fixes.flatMap((fix) => {
     const since2000Ms = startedAtMs + fix.tMs - Date.UTC(2000, 0, 1);
-    const when = [Math.floor(since2000Ms / DAY_MS), since2000Ms % DAY_MS];
+    const when = [Math.floor(since2000Ms / millisecondsInDay), since2000Ms % millisecondsInDay];
     return [int32([...gps5Fields(fix), ...when]), int16([150, lockOf(fix)])];
   });
   return [

@@ -1,9 +1,9 @@
+import { secondsInDay } from 'date-fns/constants';
 import { CONDITIONS, type Conditions } from '../rows';
 import { parseDecimal } from '../text/parseDecimal';
 import { parseLapTime } from '../text/parseLapTime';
 import { plainText } from './plainText';
 
-const SECONDS_PER_DAY = 86_400;
 const LONGEST_TIME_CELL = 40;
 // Time cells that have lost their format. With fewer digits the milliseconds would be a guess.
 const SHARE_OF_DAY = /^0[.,]\d{8,}$/;
@@ -27,7 +27,7 @@ export function readLapTimeMs(cell: string): number | null {
   const text = cell.replace(/^'/, '');
   if (!SHARE_OF_DAY.test(text) && !SCIENTIFIC.test(text)) return parseLapTime(text);
   const value = Number(text.replace(',', '.'));
-  return parseLapTime((value < 1 ? value * SECONDS_PER_DAY : value).toFixed(3));
+  return parseLapTime((value < 1 ? value * secondsInDay : value).toFixed(3));
 }
 
 export function readMilliseconds(cell: string): number | null {

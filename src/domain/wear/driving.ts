@@ -1,7 +1,5 @@
 import { calendarDateOf } from '../calendar';
 
-export const HOUR_MS = 3_600_000;
-
 /** Valid laps driven together: one session's, or a whole event's. */
 export interface Run {
   /** Its event's date. */

@@ -1,9 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { sum } from 'simple-statistics';
 import { expect, it } from 'vitest';
 import { drivingOf, fluid, pads } from '../../../test/garage';
 import { calendarDateOf } from '../calendar';
-import { HOUR_MS, momentAt, type Run } from './driving';
+import { momentAt, type Run } from './driving';
 import { wearOf } from './wear';
 
 // Each test makes up what really happened over a weekend, and holds the estimate against it.
@@ -54,7 +55,7 @@ function weekendOf([stints, fittedAfterMs, measuredAfterMs]: [Stint[], number, n
       runs.map((run) =>
         Math.max(Math.min(run.endMs, untilMs) - Math.max(run.startMs, fittedMs), 0),
       ),
-    ) / HOUR_MS;
+    ) / millisecondsInHour;
   const fitted = { installedOn: momentAt(fittedMs).date, installedAt: momentAt(fittedMs).at };
   const measured = { measuredOn: momentAt(measuredMs).date, measuredAt: momentAt(measuredMs).at };
   const timed = driven.filter((run) => !run.isTyped);

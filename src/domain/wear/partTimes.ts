@@ -1,7 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Consumable } from '../rows';
 import {
   drivenBefore,
-  HOUR_MS,
   momentAt,
   surelyBetweenMs,
   type Bounds,
@@ -10,7 +10,7 @@ import {
 } from './driving';
 
 /** A rate needs this much driving behind it. */
-export const LEAST_DATA_MS = 0.5 * HOUR_MS;
+export const LEAST_DATA_MS = 0.5 * millisecondsInHour;
 
 function installOf(part: Consumable): Moment {
   return { date: part.installedOn, at: part.installedAt };
@@ -27,7 +27,7 @@ export function measurementOf(part: Consumable): Moment | null {
 export function drivenAtInstall(part: Consumable, driving: Driving): Bounds {
   const byDate = drivenBefore(driving, installOf(part));
   if (part.hoursAtInstall !== null) {
-    const typedMs = Math.round(part.hoursAtInstall * HOUR_MS);
+    const typedMs = Math.round(part.hoursAtInstall * millisecondsInHour);
     // Whatever was typed, laps after the install date were driven on this part.
     return { leastMs: Math.min(typedMs, byDate.mostMs), mostMs: typedMs };
   }
@@ -66,5 +66,5 @@ export function drivenAroundMeasurement(part: Consumable, driving: Driving): Aro
 /** How long a replaced part lasted. Laps that may have come after it are its successor's. */
 export function hoursLasted(part: Consumable, replaced: Moment, driving: Driving): number {
   const lastedMs = drivenBefore(driving, replaced).leastMs - drivenAtInstall(part, driving).leastMs;
-  return Math.max(lastedMs, 0) / HOUR_MS;
+  return Math.max(lastedMs, 0) / millisecondsInHour;
 }

@@ -1,9 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import { drivingOf, fluid, pads } from '../../../test/garage';
-import { HOUR_MS } from './driving';
 import { wearOf } from './wear';
 
-const hoursOn = (date: string, hours: number) => ({ date, drivenMs: hours * HOUR_MS });
+const hoursOn = (date: string, hours: number) => ({ date, drivenMs: hours * millisecondsInHour });
 const inApril = (hours: number) => drivingOf([hoursOn('2027-04-10', hours)]);
 
 describe('a measured part', () => {

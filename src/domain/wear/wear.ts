@@ -1,5 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Consumable } from '../rows';
-import { HOUR_MS, type Driving } from './driving';
+import type { Driving } from './driving';
 import { drivenAroundMeasurement, drivenAtInstall, LEAST_DATA_MS } from './partTimes';
 import { withoutFloatError } from './rounding';
 
@@ -36,7 +37,7 @@ export function isMeasured(part: Consumable): part is MeasuredPart {
 
 function ratePerHourOf(part: Consumable, overMs: number): number | null {
   if (!isMeasured(part) || overMs < LEAST_DATA_MS) return null;
-  const rate = (part.startValue - part.currentValue) / (overMs / HOUR_MS);
+  const rate = (part.startValue - part.currentValue) / (overMs / millisecondsInHour);
   return rate > 0 ? rate : null;
 }
 
@@ -79,14 +80,14 @@ function statusOf(hoursLeft: number | null): WearStatus {
 export function wearOf(part: Consumable, driving: Driving): Wear {
   const install = drivenAtInstall(part, driving);
   const { overMs, sinceMs, assumedMs } = drivenAroundMeasurement(part, driving);
-  const hoursUsed = (driving.totalMs - install.leastMs) / HOUR_MS;
-  const hoursSinceMeasured = sinceMs / HOUR_MS;
+  const hoursUsed = (driving.totalMs - install.leastMs) / millisecondsInHour;
+  const hoursSinceMeasured = sinceMs / millisecondsInHour;
   const ratePerHour = ratePerHourOf(part, overMs);
   const { hoursLeft, shareLeft } = worseOf(
     byMeasurement(part, ratePerHour, hoursSinceMeasured),
     byServiceLife(part, hoursUsed),
   );
-  const hoursPerEvent = driving.totalMs / HOUR_MS / driving.eventCount;
+  const hoursPerEvent = driving.totalMs / millisecondsInHour / driving.eventCount;
 
   return {
     status: statusOf(hoursLeft),
@@ -96,8 +97,9 @@ export function wearOf(part: Consumable, driving: Driving): Wear {
     eventsLeft: hoursLeft !== null && hoursPerEvent > 0 ? hoursLeft / hoursPerEvent : null,
     shareLeft,
     hoursSinceMeasured,
-    hoursInDoubt: (Math.min(install.mostMs, driving.totalMs) - install.leastMs) / HOUR_MS,
-    hoursAssumed: assumedMs / HOUR_MS,
+    hoursInDoubt:
+      (Math.min(install.mostMs, driving.totalMs) - install.leastMs) / millisecondsInHour,
+    hoursAssumed: assumedMs / millisecondsInHour,
   };
 }
 

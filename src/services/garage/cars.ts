@@ -1,6 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Car, Mod } from '../../domain/rows';
 import type { SheetEvent } from '../../domain/setups/sheet';
-import { HOUR_MS } from '../../domain/wear/driving';
 import type { CarSummary } from '../../domain/wear/parts';
 import type { Transaction } from '../database/database';
 import { deletionTime, editRow, findUndeleted, saveRows } from '../database/rows';
@@ -15,7 +15,7 @@ import { listFittedParts } from './parts';
 async function summarise(reader: Reader, car: GarageCar): Promise<CarSummary> {
   const { totalMs, eventCount } = await loadDriving(reader, car.id, []);
   const parts = await listFittedParts(reader, car.id);
-  return { ...car, hoursOnTrack: totalMs / HOUR_MS, eventCount, parts };
+  return { ...car, hoursOnTrack: totalMs / millisecondsInHour, eventCount, parts };
 }
 
 export async function loadGarage(reader: Reader): Promise<CarSummary[]> {

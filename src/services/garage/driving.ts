@@ -1,18 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sum } from 'simple-statistics';
 import { middayOf, utcDateOf } from '../../domain/calendar';
 import type { Consumable, Session } from '../../domain/rows';
-import { HOUR_MS, type Driving, type Run } from '../../domain/wear/driving';
+import type { Driving, Run } from '../../domain/wear/driving';
 import { measurementOf } from '../../domain/wear/partTimes';
 import type { Reader } from '../database/schema';
 
-const DAY_MS = 24 * HOUR_MS;
 const BEFORE_ANY_DATE = '';
 
 /** Time zones move an event by a day, and some drivers keep a long weekend in one event. */
 const EVENT_SPAN_DAYS = [-1, 0, 1, 2, 3];
 
 function dayNumberOf(dateOrInstant: string): number {
-  return Math.floor(Date.parse(dateOrInstant) / DAY_MS);
+  return Math.floor(Date.parse(dateOrInstant) / millisecondsInDay);
 }
 
 /** The days of events that may have been under way when one of these parts was worked on. */
@@ -84,7 +84,7 @@ async function listEventsSince(
     .selectFrom('eventTotals')
     .select(['eventId', 'date', 'drivenMs'])
     .where('carId', '=', carId)
-    .where('date', '>=', utcDateOf(firstDay * DAY_MS))
+    .where('date', '>=', utcDateOf(firstDay * millisecondsInDay))
     .execute();
 }
 

@@ -1,6 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { NotNull } from 'kysely';
 import type { Car, Consumable } from '../../domain/rows';
-import { HOUR_MS, type Driving } from '../../domain/wear/driving';
+import type { Driving } from '../../domain/wear/driving';
 import { byUrgency, doSameJob, type FittedPart, type PastPart } from '../../domain/wear/parts';
 import { hoursLasted } from '../../domain/wear/partTimes';
 import { isDue, wearOf } from '../../domain/wear/wear';
@@ -103,5 +104,5 @@ export async function loadPartToEdit(
   const carId = ids.partId ? part?.carId : ids.carId;
   if (!carId || !(await findUndeleted(reader, 'cars', carId))) return null;
   const { totalMs } = await loadDriving(reader, carId, []);
-  return { carId, part, carHours: totalMs / HOUR_MS };
+  return { carId, part, carHours: totalMs / millisecondsInHour };
 }

@@ -1,9 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { PromptKind } from '../../domain/liveRecording';
 
-const HOUR_MS = 3_600_000;
-const LONG_RECORDING_MS = 2 * HOUR_MS;
+const LONG_RECORDING_MS = 2 * millisecondsInHour;
 const LONG_PARKED_MS = 10 * 60_000;
-export const FORGOTTEN_MS = 12 * HOUR_MS;
+export const FORGOTTEN_MS = 12 * millisecondsInHour;
 
 export interface Prompt {
   /** A prompt is made once. Each spell of parking has an id of its own. */

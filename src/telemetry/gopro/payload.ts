@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { RawFix } from '../../domain/traces/TraceBuilder';
 import { findStreams, numberIn, type Item, type Stream } from './items';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const LONGEST_RECORDING_MS = 30 * DAY_MS;
+const LONGEST_RECORDING_MS = 30 * millisecondsInDay;
 const YEAR_2000_MS = Date.UTC(2000, 0, 1);
 const YEAR_2100_MS = Date.UTC(2100, 0, 1);
 
@@ -75,7 +75,7 @@ function gps5UtcMs({ GPSU }: Stream): number | null {
 
 function gps9UtcMs(stream: Stream, { data }: Item): number | null {
   const valueAt = (at: number): number => data.getInt32(at) / divisorOf(stream, at);
-  const utcMs = YEAR_2000_MS + valueAt(DAYS_AT) * DAY_MS + valueAt(SECONDS_AT) * 1000;
+  const utcMs = YEAR_2000_MS + valueAt(DAYS_AT) * millisecondsInDay + valueAt(SECONDS_AT) * 1000;
   return utcMs >= YEAR_2000_MS && utcMs < YEAR_2100_MS ? utcMs : null;
 }
 

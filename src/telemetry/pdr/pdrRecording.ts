@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { ImportRefusal } from '../../domain/importRefusal';
 import { durationMsOf } from '../../domain/traces/trace';
 import type { TraceBuilder } from '../../domain/traces/TraceBuilder';
@@ -11,7 +12,7 @@ export const RPM_PER_RADIAN_A_SECOND = 60 / (2 * Math.PI);
 export const G_PER_MPS2 = 1 / 9.80665;
 export const TICKS_PER_MS = 10_000;
 /** A later time is garbled, or is the recorder's mark for "no time yet". */
-export const LATEST_TICKS = 24 * 60 * 60 * 1000 * TICKS_PER_MS;
+export const LATEST_TICKS = millisecondsInDay * TICKS_PER_MS;
 
 /** What either kind of recorder logged. Its times count from the video's first frame. */
 export interface PdrLog extends Losses {

@@ -1,4 +1,4 @@
-import type { LapSpan } from '../laps/lap';
+import { fastestOf, type LapSpan } from '../laps/lap';
 import type { Lap, Session, TrackEvent } from '../rows';
 
 export const COMPARED_LAPS = { min: 2, max: 4 } as const;
@@ -12,13 +12,11 @@ export type LoggedLap = LapSpan &
   SessionFacts &
   Pick<Lap, 'id' | 'sessionId' | 'number' | 'valid' | 'invalidReason'>;
 
-/** The fastest valid lap. The earlier one wins a tie. */
+/** The fastest valid lap. */
 export function bestLapOf<AnyLap extends Pick<Lap, 'valid' | 'timeMs'>>(
   laps: readonly AnyLap[],
 ): AnyLap | null {
-  let best: AnyLap | null = null;
-  for (const lap of laps) if (lap.valid && (!best || lap.timeMs < best.timeMs)) best = lap;
-  return best;
+  return fastestOf(laps.filter((lap) => lap.valid));
 }
 
 /** The laps with this one first, as the reference. If that makes too many, the last goes. */

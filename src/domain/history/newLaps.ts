@@ -1,3 +1,4 @@
+import { bestLapOf } from '../analysis/loggedLap';
 import { groupBy } from '../groupBy';
 import type { NewLaps, PlannedEvent, StoredLap, StoredSession } from './plan';
 import type { SheetLap } from './sheet';
@@ -15,10 +16,7 @@ function createClaimer(laps: StoredLap[], claimed: Set<StoredLap>): (row: SheetL
 
 /** Two runs can share a time by chance, but hardly a best lap, or most of their laps. */
 function isInSheet({ laps }: StoredSession, sheetTimesMs: ReadonlySet<number>): boolean {
-  const bestMs = laps.reduce(
-    (best, lap) => (lap.valid ? Math.min(best, lap.timeMs) : best),
-    Infinity,
-  );
+  const bestMs = bestLapOf(laps)?.timeMs ?? Infinity;
   const sharedCount = laps.filter((lap) => sheetTimesMs.has(lap.timeMs)).length;
   return sheetTimesMs.has(bestMs) || sharedCount > Math.min(laps.length, sheetTimesMs.size) / 2;
 }

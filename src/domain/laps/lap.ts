@@ -21,3 +21,12 @@ export function endMsOf(lap: LapSpan): number {
 export function timedLapsOf<AnyLap extends { number: number }>(laps: readonly AnyLap[]): AnyLap[] {
   return laps.filter((lap) => lap.number > 0);
 }
+
+/** The earlier one wins a tie. */
+export function fastestOf<AnyLap extends { timeMs: number }>(
+  laps: readonly AnyLap[],
+): AnyLap | null {
+  let fastest: AnyLap | null = null;
+  for (const lap of laps) if (!fastest || lap.timeMs < fastest.timeMs) fastest = lap;
+  return fastest;
+}

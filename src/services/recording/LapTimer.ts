@@ -1,7 +1,7 @@
 import type { GpsFix } from '../../device/recording';
 import { createLiveDelta, type LiveDelta } from '../../domain/analysis/liveDelta';
 import { cutLaps } from '../../domain/laps/cutLaps';
-import { endMsOf, type CutLap } from '../../domain/laps/lap';
+import { endMsOf, fastestOf, type CutLap } from '../../domain/laps/lap';
 import { passesNearLine } from '../../domain/laps/passes';
 import { suggestLine } from '../../domain/laps/suggestLine';
 import type { TimingLine } from '../../domain/timingLine';
@@ -12,11 +12,6 @@ import { DRIVING_MPS, type TrustedFix } from './trustFix';
 
 /** A search for a line reads the whole trace, so the longer that is, the rarer they get. */
 const LINE_SEARCH_WAIT = { leastMs: 5000, shareOfTrace: 0.02 };
-
-function fastestValid(laps: readonly CutLap[]): CutLap | null {
-  const valid = laps.filter((lap) => lap.invalidReason === null);
-  return valid.sort((a, b) => a.timeMs - b.timeMs)[0] ?? null;
-}
 
 /**
  * Times laps as fixes come, with the detector that imports use. Only a pass near the line cuts the
@@ -81,7 +76,7 @@ export class LapTimer {
     const { trace, firstFixMs } = built;
     const rules = { lengthM: this.lengthM, isImported: false };
     this.laps = this.line ? cutLaps(trace, this.line, rules) : [];
-    this.bestLap = fastestValid(this.laps);
+    this.bestLap = fastestOf(this.laps.filter((lap) => lap.invalidReason === null));
     this.liveDelta = this.bestLap && createLiveDelta({ trace, ...this.bestLap });
 
     const lastLap = this.laps.at(-1);

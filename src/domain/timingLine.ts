@@ -1,6 +1,9 @@
 import type { GeoPoint } from './geo';
 import type { Layout } from './rows';
 
+/** No paddock is further than this from its start/finish line. */
+export const AT_TRACK_M = 3000;
+
 /** A start/finish line: its two ends, or only a centre, to be squared to the car's path. */
 export type TimingLine =
   { kind: 'ends'; ends: [GeoPoint, GeoPoint] } | { kind: 'centre'; centre: GeoPoint };

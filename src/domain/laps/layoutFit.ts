@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 import type { Layout } from '../rows';
-import { centreOf, lineOf, type LineColumns } from '../timingLine';
+import { AT_TRACK_M, centreOf, lineOf, type LineColumns } from '../timingLine';
 import { distanceToTraceM } from '../traces/measures';
 import { thinTrace } from '../traces/thin';
 import type { Trace } from '../traces/trace';
@@ -8,8 +8,6 @@ import { cutLaps } from './cutLaps';
 import { isUsualDistance } from './judgeLaps';
 import { timedLapsOf } from './lap';
 
-/** A car that never came this near a start/finish line was at another track. */
-const SAME_TRACK_M = 3000;
 const SEARCH_STEP_MS = 20_000;
 
 export type LayoutGeometry = LineColumns & Pick<Layout, 'lengthM'>;
@@ -29,14 +27,14 @@ function distanceToLineM(trace: Trace, layout: LineColumns): number {
 
 /** A trace from elsewhere says nothing about a layout's line or length. */
 export function isElsewhere(trace: Trace, layout: LineColumns): boolean {
-  return distanceToLineM(trace, layout) > SAME_TRACK_M;
+  return distanceToLineM(trace, layout) > AT_TRACK_M;
 }
 
 export function fitOf(trace: Trace, layout: LayoutGeometry): LayoutFit {
   const line = lineOf(layout);
   if (!line) return { kind: 'noLine' };
   const distanceM = distanceToLineM(trace, layout);
-  if (distanceM > SAME_TRACK_M) return { kind: 'elsewhere', distanceM };
+  if (distanceM > AT_TRACK_M) return { kind: 'elsewhere', distanceM };
 
   const laps = cutLaps(trace, line, { lengthM: null, isImported: true });
   if (timedLapsOf(laps).length === 0) return { kind: 'missesLine' };

@@ -1,13 +1,11 @@
 import { min } from 'simple-statistics';
 import { distanceM, type GeoPoint } from '../../domain/geo';
 import type { TrackEvent } from '../../domain/rows';
-import { centreOf, lineOf } from '../../domain/timingLine';
+import { AT_TRACK_M, centreOf, lineOf } from '../../domain/timingLine';
 import type { Reader } from '../database/schema';
 import { listCars, type GarageCar } from '../logbook/cars';
 import { listPlaces, type Place } from '../logbook/places';
 
-/** No paddock is further than this from its start/finish line. */
-const AT_TRACK_M = 3000;
 const SHARED_LINE_M = 50;
 
 /** Where a new recording goes: into an event, or into today's at a known or a new track. */

@@ -5,9 +5,7 @@ import { exportArchive } from '../src/services/backup/exportArchive';
 import { openArchive } from '../src/services/backup/openArchive';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
 import type { Database } from '../src/services/database/database';
-import { saveRows } from '../src/services/database/rows';
 import { fileOf } from './byteSources';
-import { givenEvent } from './logbook';
 import { createTestDevice } from './testDevice';
 
 export async function archiveOf(database: Database) {
@@ -44,15 +42,4 @@ export async function everythingIn({ query }: Database) {
     .orderBy('position')
     .execute();
   return Promise.all([...tables, totals, traces]);
-}
-
-/** Adds a session that is still recording. */
-export async function givenRunningSession(database: Database) {
-  const eventId = await givenEvent(database);
-  await database.write((tx) => {
-    const startedAt = new Date(tx.nowMs).toISOString();
-    return saveRows(tx, 'sessions', [
-      { id: tx.newId(), eventId, startedAt, source: 'live', state: 'recording' },
-    ]);
-  });
 }

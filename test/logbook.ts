@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Trace } from '../src/domain/traces/trace';
 import {
   openDatabase,
@@ -71,4 +72,16 @@ export function givenSession(
     }
     return fields.id ?? session.id;
   });
+}
+
+/** Adds a session that is still recording, and gives what finishes it. */
+export async function givenRunningSession(database: Database) {
+  const session = {
+    id: randomUUID(),
+    eventId: await givenEvent(database),
+    source: 'live',
+    startedAt: '2027-05-15T09:00:00.000Z',
+  } as const;
+  await database.write((tx) => saveRows(tx, 'sessions', [{ ...session, state: 'recording' }]));
+  return () => database.write((tx) => saveSession(tx, session, { lapTimesMs: [90_000] }));
 }

@@ -6,12 +6,8 @@ import {
 } from 'axios';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { saveRows } from '../src/services/database/rows';
-import { saveSession } from '../src/services/logbook/sessions';
 import { statusOf } from '../src/services/sync/syncState';
-import { givenEvent } from './logbook';
 import { createTestDevice, type TestDevice } from './testDevice';
 import { startPhone, type TestPhone } from './testPhone';
 
@@ -136,18 +132,6 @@ export async function rowsWrittenBy({ database }: SyncingPhone) {
     database.query,
   );
   return rows[0]!.count;
-}
-
-/** Adds a session that is still recording, and gives what finishes it. */
-export async function givenRecording({ database }: TestPhone) {
-  const session = {
-    id: randomUUID(),
-    eventId: await givenEvent(database),
-    source: 'live',
-    startedAt: '2027-05-15T09:00:00.000Z',
-  } as const;
-  await database.write((tx) => saveRows(tx, 'sessions', [{ ...session, state: 'recording' }]));
-  return () => database.write((tx) => saveSession(tx, session, { lapTimesMs: [90_000] }));
 }
 
 /** Keeps a video named onboard.mp4 for the session. */

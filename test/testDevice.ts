@@ -90,3 +90,27 @@ export function createTestDevice() {
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
+
+/** A device whose every SQL statement first waits for `before`, which may throw or never end. */
+export function deviceWithSqlGate(before: (sql: string) => unknown) {
+  const device = createTestDevice();
+  const { open } = device.sqlite;
+  const pass = async (sql: string) => before(sql);
+  device.sqlite.open = async (fileName) => {
+    const { run, runScript, close } = await open(fileName);
+    return {
+      run: (sql, values) => pass(sql).then(() => run(sql, values)),
+      runScript: (sql) => pass(sql).then(() => runScript(sql)),
+      close,
+    };
+  };
+  return device;
+}
+
+export function deviceWithSmallDisk() {
+  const disk = { isFull: false };
+  const device = deviceWithSqlGate((sql) => {
+    if (disk.isFull && /^(insert|replace)/.test(sql)) throw new Error('database or disk is full');
+  });
+  return { device, disk };
+}

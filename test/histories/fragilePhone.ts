@@ -4,7 +4,7 @@ import { createServer } from '../../src/services/account/server';
 import { createDatabases } from '../../src/services/database/databases';
 import { createSync } from '../../src/services/sync/sync';
 import { idle, type SyncingPhone } from '../syncedPhones';
-import { createTestDevice, type TestDevice } from '../testDevice';
+import { deviceWithSqlGate, type TestDevice } from '../testDevice';
 import { LOGIN } from './network';
 
 export class Crash extends Error {}
@@ -21,26 +21,13 @@ async function launch(device: TestDevice, transport: AxiosAdapter): Promise<Sync
 
 /** A signed-in phone whose app can be made to die between any two SQLite statements. */
 export async function startFragilePhone(transport: AxiosAdapter, newId: () => string) {
-  const device = createTestDevice();
-  device.googleSignIn.getIdToken = async () => `test:${LOGIN}`;
-  device.system.newId = newId;
-
   let statementsLeft = Infinity;
-  async function unlessCrashed<Result>(statement: () => Promise<Result>) {
+  const device = deviceWithSqlGate(() => {
     statementsLeft -= 1;
     if (statementsLeft < 0) throw new Crash();
-    return statement();
-  }
-
-  const { open } = device.sqlite;
-  device.sqlite.open = async (fileName) => {
-    const sqlite = await open(fileName);
-    return {
-      run: (sql, values) => unlessCrashed(() => sqlite.run(sql, values)),
-      runScript: (sql) => unlessCrashed(() => sqlite.runScript(sql)),
-      close: sqlite.close,
-    };
-  };
+  });
+  device.googleSignIn.getIdToken = async () => `test:${LOGIN}`;
+  device.system.newId = newId;
 
   const phone = {
     app: await launch(device, transport),

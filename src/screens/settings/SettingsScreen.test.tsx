@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { tap } from '../../../test/gestures';
-import { givenLayout } from '../../../test/logbook';
+import { givenLayout, givenRunningSession } from '../../../test/logbook';
 import { openApp } from '../../../test/openApp';
-import { givenRecording, phoneOn } from '../../../test/syncedPhones';
+import { phoneOn } from '../../../test/syncedPhones';
 import { offlinePhone } from '../../../test/testPhone';
 import { createTestApp } from '../../../test/testServer';
 import { loadDriver } from '../../services/logbook/driver';
@@ -41,7 +41,7 @@ it('says how many changes are unsent before signing out', async () => {
 
 it('does not sign out during a recording', async () => {
   const phone = await offlinePhone();
-  await givenRecording(phone);
+  await givenRunningSession(phone.database);
   await openApp(phone, '/settings');
 
   await tap('Sign out');

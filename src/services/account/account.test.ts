@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { givenEvent, givenLayout, givenRunningSession, givenSession } from '../../../test/logbook';
 import {
   answering,
   deadLink,
-  givenRecording,
   givenKeptVideo,
   newPhoneOn,
   phoneOn,
@@ -61,7 +60,7 @@ describe('a 401', () => {
 
   it('waits for a recording to stop', async () => {
     const phone = await phoneOn(createTestApp());
-    const stopRecording = await givenRecording(phone);
+    const stopRecording = await givenRunningSession(phone.database);
     phone.network.link = answering(401);
 
     await sync(phone);

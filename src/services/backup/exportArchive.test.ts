@@ -1,8 +1,14 @@
 import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { archiveOf, givenRunningSession, lapsCsvOf, restore } from '../../../test/archives';
+import { archiveOf, lapsCsvOf, restore } from '../../../test/archives';
 import { driveLaps } from '../../../test/driving';
-import { emptyLogbook, givenCar, givenEvent, givenSession } from '../../../test/logbook';
+import {
+  emptyLogbook,
+  givenCar,
+  givenEvent,
+  givenRunningSession,
+  givenSession,
+} from '../../../test/logbook';
 import { importSheet } from '../../../test/sheets';
 import { createTestDevice } from '../../../test/testDevice';
 import { CancelledError } from '../../domain/longJob';

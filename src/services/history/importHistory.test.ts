@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { everythingIn, givenRunningSession } from '../../../test/archives';
+import { everythingIn } from '../../../test/archives';
 import {
   emptyLogbook,
   givenCar,
   givenEvent,
   givenLayout,
+  givenRunningSession,
   givenSession,
 } from '../../../test/logbook';
 import { importSheet } from '../../../test/sheets';

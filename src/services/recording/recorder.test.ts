@@ -4,8 +4,6 @@ import { driveLaps, withoutFixes } from '../../../test/driving';
 import { givenEvent } from '../../../test/logbook';
 import {
   deliver,
-  deviceWithSmallDisk,
-  deviceWithSqlGate,
   HOUR_MS,
   isGpsRunning,
   lapTimings,
@@ -16,6 +14,7 @@ import {
   recordingPhone,
   stopAndListLaps,
 } from '../../../test/recording';
+import { deviceWithSmallDisk, deviceWithSqlGate } from '../../../test/testDevice';
 import { offlinePhone, TEST_USER, type TestPhone } from '../../../test/testPhone';
 import { createServices } from '../createServices';
 import { openDatabase, type Database } from '../database/database';

@@ -1,9 +1,8 @@
 import { expect, it } from 'vitest';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { givenEvent, givenLayout, givenRunningSession, givenSession } from '../../../test/logbook';
 import {
   answering,
   badgeOf,
-  givenRecording,
   phoneOn,
   reconnect,
   sync,
@@ -86,7 +85,7 @@ it('still sends an edit that was made during a push', async () => {
 it('holds back a session that is still recording', async () => {
   const phone = await phoneOn(createTestApp());
 
-  await givenRecording(phone);
+  await givenRunningSession(phone.database);
   await sync(phone);
 
   expect(tablesOfEachPush(phone).flat()).toEqual(['tracks', 'layouts', 'events']);

@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { fileOf } from '../../test/byteSources';
 import { CSV_FILES } from '../../test/csvFiles';
 import { gpxFile, nmeaFile, vboFile } from '../../test/loggerFiles';
+import { isSound } from '../../test/soundRecording';
 import { ImportRefusal } from '../domain/importRefusal';
 import { readRecording } from './readRecording';
-import type { Recording } from './recording';
 
 const LENGTH = 4000;
 const HEADER_LENGTH = 500;
@@ -19,17 +19,6 @@ const LOGS = {
 
 const meaningfulByte = fc.constantFrom(...new TextEncoder().encode('0123456789.,;-e" \n<>&$*[#'));
 const anyByte = fc.oneof(meaningfulByte, fc.nat(255));
-
-function isSound({ trace, lapMarksMs, startedAtMs }: Recording) {
-  const columns = Object.values(trace).filter((column) => column !== null);
-  return (
-    columns.every(
-      (column) => column.length === trace.tMs.length && column.every(Number.isFinite),
-    ) &&
-    trace.tMs.every((ms, at) => (at === 0 ? ms === 0 : ms > trace.tMs[at - 1]!)) &&
-    [...lapMarksMs, startedAtMs ?? 0].every(Number.isFinite)
-  );
-}
 
 async function expectTraceOrRefusal(bytes: Uint8Array) {
   const outcome = await readRecording([fileOf(bytes)]).catch((error: Error) => error);

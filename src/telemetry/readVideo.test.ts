@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { driveLaps, fixesOf, traceOf } from '../../test/driving';
+import { isSound } from '../../test/soundRecording';
 import { aliveDriveVideo } from '../../test/video/aliveDrive';
 import { int32, int8, strictFile, text } from '../../test/video/bytes';
 import { goProVideo } from '../../test/video/goPro';
@@ -10,7 +11,6 @@ import { importVideo } from '../../test/video/reading';
 import { ImportRefusal } from '../domain/importRefusal';
 import { CancelledError, createCheckpoint } from '../domain/longJob';
 import { isMp4, readVideo } from './readVideo';
-import type { Recording } from './recording';
 
 const pitExit = traceOf(fixesOf(driveLaps([60], { rateHz: 10 })).slice(0, 40));
 
@@ -59,17 +59,6 @@ describe('readVideo', () => {
     expect(await importVideo(video, video)).toEqual(await importVideo(video));
   });
 });
-
-function isSound({ trace, chapters, startedAtMs, lapMarksMs }: Recording) {
-  const numbers = [
-    ...Object.values(trace).flatMap((column) => [...(column ?? [])]),
-    ...chapters.flatMap(Object.values),
-    ...lapMarksMs,
-    new Date(startedAtMs ?? 0).getTime(),
-  ];
-  const rises = trace.tMs.every((tMs, at) => (at === 0 ? tMs === 0 : tMs > trace.tMs[at - 1]!));
-  return rises && numbers.every(Number.isFinite);
-}
 
 function damagedCopiesOf(video: Uint8Array) {
   const garbage = fc.oneof(

@@ -17,7 +17,7 @@ export function useLeaving(): Leaving {
   const { account } = useServices();
   const { alert, confirm } = useDialogs();
   const database = useDatabase();
-  const { account: strings, common } = useStrings();
+  const strings = useStrings().account;
 
   async function mayLeave(question: ShortQuestion): Promise<boolean> {
     if (await findRunningSession(database)) {

@@ -21,6 +21,7 @@ export function PaceStats({ pace, bestCount, onBestCountChange }: PaceStatsProps
     <Row wraps style={styles.spread}>
       <Row gap="none">
         <Stat
+          grows={false}
           value={averageMs === null ? common.none : formatLapTime(averageMs)}
           label={session.bestAverage(bestCount)}
           note={averageMs === null ? session.needsLaps(bestCount) : formatSeconds(averageMs)}
@@ -38,13 +39,12 @@ export function PaceStats({ pace, bestCount, onBestCountChange }: PaceStatsProps
           onStep={onBestCountChange}
         />
       </Row>
-      <Row>
-        <Stat
-          value={consistencyPercent === null ? common.none : `${consistencyPercent.toFixed(1)} %`}
-          label={session.consistency}
-          note={session.validLapCount(lapCount)}
-        />
-      </Row>
+      <Stat
+        grows={false}
+        value={consistencyPercent === null ? common.none : `${consistencyPercent.toFixed(1)} %`}
+        label={session.consistency}
+        note={session.validLapCount(lapCount)}
+      />
     </Row>
   );
 }

@@ -34,17 +34,16 @@ export function SessionStats({ laps, bestLap, optimalLap }: SessionStatsProps): 
           label={common.bestLap}
         />
         {bestLap && optimalLap && (
-          <Row>
-            <Stat
-              value={formatLapTime(optimalLap.timeMs)}
-              label={session.optimalLap}
-              note={
-                optimalLap.timeMs < bestLap.timeMs
-                  ? formatGap(optimalLap.timeMs - bestLap.timeMs)
-                  : undefined
-              }
-            />
-          </Row>
+          <Stat
+            grows={false}
+            value={formatLapTime(optimalLap.timeMs)}
+            label={session.optimalLap}
+            note={
+              optimalLap.timeMs < bestLap.timeMs
+                ? formatGap(optimalLap.timeMs - bestLap.timeMs)
+                : undefined
+            }
+          />
         )}
       </Row>
       <Divider />

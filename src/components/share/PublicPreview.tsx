@@ -17,13 +17,11 @@ function SeasonRow({ season }: { season: Season }): ReactElement {
   const { logbook } = useStrings();
   const { year, events, gain, bestLapMs } = season;
   return (
-    <Row accessible>
+    <Row accessible wraps>
       <Text variant="label">{year}</Text>
-      <Column grows>
-        <Text variant="detail" color="inkSoft">
-          {logbook.tracks.eventCount(events.length)}
-        </Text>
-      </Column>
+      <Text variant="detail" color="inkSoft" style={styles.eventCount}>
+        {logbook.tracks.eventCount(events.length)}
+      </Text>
       {gain && <TimeGap gapMs={gain.gapMs} />}
       <Text variant="figureSmall">{formatLapTime(bestLapMs)}</Text>
     </Row>
@@ -96,4 +94,5 @@ export function PublicPreview({ displayName, stats }: PublicPreviewProps): React
 
 const styles = StyleSheet.create({
   head: { gap: space.base },
+  eventCount: { flexGrow: 1 },
 });

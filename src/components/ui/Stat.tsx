@@ -13,12 +13,21 @@ interface StatProps {
   note?: string;
   size?: keyof typeof VARIANTS;
   color?: ColorName;
+  /** False keeps it as wide as its text. */
+  grows?: boolean;
 }
 
 /** A big figure over a quiet label. Several in a wrapping Row share its width. */
-export function Stat({ value, label, note, size = 'medium', color }: StatProps): ReactElement {
+export function Stat({
+  value,
+  label,
+  note,
+  size = 'medium',
+  color,
+  grows = true,
+}: StatProps): ReactElement {
   return (
-    <Column accessible gap="none" style={styles.stat}>
+    <Column accessible gap="none" style={[styles.stat, grows && styles.grows]}>
       <Text variant={VARIANTS[size]} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
@@ -35,5 +44,6 @@ export function Stat({ value, label, note, size = 'medium', color }: StatProps):
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, flexShrink: 1 },
+  stat: { flexShrink: 1 },
+  grows: { flexGrow: 1 },
 });

@@ -27,12 +27,7 @@ function ComparePage({ chosen, choose }: { chosen: ChosenLaps; choose: ChooseLap
 
   return (
     <>
-      <Stack.Screen
-        options={{
-          title: isPicking ? compare.chooseTitle : compare.title,
-          fullScreenGestureEnabled: false,
-        }}
-      />
+      <Stack.Screen options={{ title: isPicking ? compare.chooseTitle : compare.title }} />
       {isPicking ? (
         <LapPicker chosen={chosen} onChoose={finishPicking} />
       ) : (

@@ -50,8 +50,6 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
           headerRight: () => (
             <IconButton icon="create-outline" label={text.editTitle} onPress={editNotes} />
           ),
-          // From iOS 26 a swipe anywhere goes back, which would take drags from the graphs.
-          fullScreenGestureEnabled: false,
         }}
       />
       <FlashList

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { sum } from 'simple-statistics';
+import { min, sum } from 'simple-statistics';
 import { middayOf, utcDateOf } from '../../domain/calendar';
 import type { Consumable, Session } from '../../domain/rows';
 import type { Driving, Run } from '../../domain/wear/driving';
@@ -79,7 +79,7 @@ async function listEventsSince(
   const workDays = parts
     .flatMap((part) => [part.installedOn, measurementOf(part)?.date, part.replacedOn])
     .flatMap((date) => (date ? [dayNumberOf(date)] : []));
-  const firstDay = Math.min(...workDays, ...daysToSplit(parts));
+  const firstDay = min([...workDays, ...daysToSplit(parts)]);
   return query
     .selectFrom('eventTotals')
     .select(['eventId', 'date', 'drivenMs'])

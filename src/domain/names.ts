@@ -4,9 +4,14 @@ export function carName(car: Pick<Car, 'make' | 'model' | 'nickname'>): string {
   return car.nickname || `${car.make} ${car.model}`.trim();
 }
 
+/** `14 Jun 2026 · MX-5 · 12 laps`. A fact that is missing or empty is left out. */
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
 /** A track's only layout may have no name. */
 export function placeName(trackName: string, layoutName: string): string {
-  return layoutName ? `${trackName} · ${layoutName}` : trackName;
+  return joinFacts(trackName, layoutName);
 }
 
 /** What is left of a name once case, width and spacing are ignored. */

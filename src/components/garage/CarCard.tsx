@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import { carName } from '../../domain/names';
+import { carName, joinFacts } from '../../domain/names';
 import type { CarSummary } from '../../domain/wear/parts';
 import { isDue } from '../../domain/wear/wear';
 import { space, TOUCH_TARGET } from '../../theme';
 import { Card, Column, Divider, Icon, Pair, Stat, Tappable, Text } from '../ui';
 import { NamedWearBar } from './WearBar';
-import { drivenHours, joinFacts } from './wearWords';
+import { drivenHours } from './wearWords';
 
 const PARTS_SHOWN = 3;
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
+import { joinFacts } from '../../domain/names';
 import type { FittedPart } from '../../domain/wear/parts';
 import { Card, Text } from '../ui';
 import { NamedWearBar } from './WearBar';
-import { drivenHours, joinFacts, partBrand } from './wearWords';
+import { drivenHours, partBrand } from './wearWords';
 
 export function PartCard({ part, wear, onPress }: FittedPart & { onPress(): void }): ReactElement {
   const strings = useStrings();

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
+import { joinFacts } from '../../domain/names';
 import type { Consumable } from '../../domain/rows';
 import { roundDriven } from '../../domain/wear/rounding';
 import { measurementOf } from '../../domain/wear/partTimes';
 import { isMeasured, type Wear } from '../../domain/wear/wear';
 import { ListRow, RowGroup, Text } from '../ui';
-import { drivenHours, joinFacts } from './wearWords';
+import { drivenHours } from './wearWords';
 
 function Reading({ value, unit }: { value: number | null; unit: string }): ReactElement | null {
   const { amount } = useStrings().garage.wear;

@@ -1,3 +1,4 @@
+import { joinFacts } from '../../domain/names';
 import type { Consumable } from '../../domain/rows';
 import { goesByLabel } from '../../domain/wear/parts';
 import { roundDriven, roundLeft } from '../../domain/wear/rounding';
@@ -16,8 +17,7 @@ export const WEAR_COLORS: Record<WearStatus, ColorName> = {
 export function partName({ garage }: Strings, { type, axle, label }: Consumable): string {
   const { types, axles, onAxle } = garage.part;
   if (!goesByLabel({ type })) return axle ? onAxle(axles[axle], types[type]) : types[type];
-  const name = label || types[type];
-  return axle ? `${name} · ${axles[axle]}` : name;
+  return joinFacts(label || types[type], axle && axles[axle]);
 }
 
 /** The brand and model, unless `partName` already says it. */
@@ -34,8 +34,4 @@ export function wearState({ garage }: Strings, { status, hoursLeft }: Wear): str
   if (hoursLeft === null) return garage.wear.notEnoughData;
   if (status === 'replaceNow') return garage.wear.replaceNow;
   return garage.wear.left(garage.hours(roundLeft(hoursLeft)));
-}
-
-export function joinFacts(...facts: (string | number | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }

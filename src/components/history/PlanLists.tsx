@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { HistoryPlan, PlannedDay } from '../../domain/history/plan';
 import { formatLapTime } from '../../domain/lapTime';
-import { placeName } from '../../domain/names';
+import { joinFacts, placeName } from '../../domain/names';
 import { Chip, Column, ListRow, Section, Text } from '../ui';
 import { FoldedRows } from './FoldedRows';
 
@@ -25,7 +25,7 @@ function DayRow({ day }: { day: PlannedDay }): ReactElement {
   const { date, layout, car, isNew } = day.event;
   return (
     <ListRow
-      title={`${common.date(date)} · ${history.lapsAdded(day.newLapCount)}`}
+      title={joinFacts(common.date(date), history.lapsAdded(day.newLapCount))}
       detail={[placeName(layout.track.name, layout.name), car?.name].filter(Boolean).join('\n')}
     >
       <Column gap="hair" align="flex-end">

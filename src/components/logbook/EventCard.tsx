@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
-import { placeName } from '../../domain/names';
+import { joinFacts, placeName } from '../../domain/names';
 import type { EventSummary } from '../../domain/summaries';
 import { Card, Chip, Column, Icon, Row, Stat, Text } from '../ui';
 
@@ -17,11 +17,11 @@ export function EventCard({
   onPress(): void;
 }): ReactElement {
   const { common, logbook } = useStrings();
-  const facts = [
+  const facts = joinFacts(
     common.date(event.date),
     event.carName,
     event.lapCount > 0 ? common.lapCount(event.lapCount) : logbook.event.noLaps,
-  ];
+  );
 
   return (
     <Card onPress={onPress}>
@@ -31,7 +31,7 @@ export function EventCard({
             {placeName(event.trackName, event.layoutName)}
           </Text>
           <Text variant="detail" color="inkSoft" numberOfLines={2}>
-            {facts.filter(Boolean).join(' · ')}
+            {facts}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} />
@@ -51,7 +51,7 @@ export function EventCard({
 /** The head of an event's own page. */
 export function EventHeadline({ event }: { event: EventSummary }): ReactElement {
   const { common, logbook } = useStrings();
-  const facts = [event.layoutName, event.carName, event.organiser].filter(Boolean).join(' · ');
+  const facts = joinFacts(event.layoutName, event.carName, event.organiser);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import type { SessionSummary } from '../../domain/summaries';
 import { Chip, ListRow, Text } from '../ui';
 
@@ -34,17 +35,17 @@ export function SessionRow({
   onPress,
 }: SessionRowProps): ReactElement {
   const { common, logbook } = useStrings();
-  const facts = [
+  const facts = joinFacts(
     session.source !== 'manual' && common.time(session.startedAt),
     session.state === 'finalised' && common.lapCount(session.lapCount),
     session.conditions && common.conditions[session.conditions],
-  ];
+  );
   const timedWith = common.timedWith(common.sources[session.source], session.rateHz);
 
   return (
     <ListRow
       title={logbook.event.sessionName(number)}
-      detail={`${facts.filter(Boolean).join(' · ')}\n${timedWith}`}
+      detail={`${facts}\n${timedWith}`}
       onPress={onPress}
     >
       <Outcome session={session} eventBestMs={eventBestMs} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import type { TrackSummary } from '../../domain/summaries';
 import { lineOf } from '../../domain/timingLine';
 import { space } from '../../theme';
@@ -32,9 +33,7 @@ export function TrackCard({ track, onOpenLayout, onAddLayout }: TrackCardProps):
         <ListRow
           key={layout.id}
           title={layout.name || tracks.unnamedLayout}
-          detail={
-            tracks.eventCount(layout.eventCount) + (lineOf(layout) ? '' : ` · ${tracks.noLine}`)
-          }
+          detail={joinFacts(tracks.eventCount(layout.eventCount), !lineOf(layout) && tracks.noLine)}
           onPress={() => onOpenLayout(layout.id)}
         >
           {layout.bestLapMs !== null && (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import type { EventProgress } from '../../domain/progress';
 import type { ShownEvent } from '../../domain/progressFilters';
 import { CONDITIONS } from '../../domain/rows';
-import { joinFacts } from '../garage/wearWords';
 import { Column, ListRow, Text } from '../ui';
 import { BestMark } from './BestMark';
 
@@ -27,7 +27,7 @@ export function EventLine({
   return (
     <ListRow
       title={common.date(event.date)}
-      detail={joinFacts(event.car && event.car.name, ...conditions)}
+      detail={joinFacts(event.car?.name, ...conditions)}
       onPress={() => onOpenEvent(event.id)}
     >
       <Column gap="none" align="flex-end">

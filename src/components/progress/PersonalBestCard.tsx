@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import type { Progress } from '../../domain/progress';
 import type { ShownEvent } from '../../domain/progressFilters';
-import { joinFacts } from '../garage/wearWords';
 import { Card, Chip, Icon, Row, Stat } from '../ui';
 
 interface PersonalBestCardProps {
@@ -23,7 +23,7 @@ export function PersonalBestCard({ progress, onOpenEvent }: PersonalBestCardProp
           size="hero"
           color="brandInk"
           value={formatLapTime(best.bestLapMs)}
-          label={joinFacts(common.personalBest, common.date(best.date), best.car && best.car.name)}
+          label={joinFacts(common.personalBest, common.date(best.date), best.car?.name)}
         />
         <Icon name="chevron-forward" size={18} />
       </Row>

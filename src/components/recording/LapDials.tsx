@@ -4,6 +4,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import type { CutLap } from '../../domain/laps/lap';
 import { formatLapTime } from '../../domain/lapTime';
 import type { LiveRecording } from '../../domain/liveRecording';
+import { joinFacts } from '../../domain/names';
 import type { ColorName } from '../../theme';
 import { Column, Row } from '../ui';
 import { BigFigure } from './BigFigure';
@@ -20,7 +21,7 @@ function LapDial({ label, lap, color }: LapDialProps): ReactElement {
   const { common } = useStrings();
   const reason = lap?.invalidReason && common.invalidReasons[lap.invalidReason];
   return (
-    <Dial label={reason ? `${label} · ${reason}` : label}>
+    <Dial label={joinFacts(label, reason)}>
       <BigFigure
         text={lap ? formatLapTime(lap.timeMs) : common.none}
         characters={8}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime, formatSeconds } from '../../domain/lapTime';
-import { joinFacts } from '../garage/wearWords';
+import { joinFacts } from '../../domain/names';
 import { Stat } from '../ui';
 
 interface LapStatProps {

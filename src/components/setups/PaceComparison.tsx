@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
+import { joinFacts } from '../../domain/names';
 import { mismatchesOf } from '../../domain/setups/rivals';
 import type { ComparedEvent } from '../../domain/setups/sheet';
-import { joinFacts } from '../garage/wearWords';
 import { TimeGap } from '../laps/TimeGap';
 import { Banner, Button, Card, Column, Pair, Text } from '../ui';
 import { LapStat } from './LapStat';

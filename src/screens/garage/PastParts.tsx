@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { drivenHours, joinFacts, partBrand, partName } from '../../components/garage/wearWords';
+import { drivenHours, partBrand, partName } from '../../components/garage/wearWords';
 import { ListRow, PagedRows, Section, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
+import { joinFacts } from '../../domain/names';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { listPastParts, type PastPartsFilter } from '../../services/garage/parts';
 

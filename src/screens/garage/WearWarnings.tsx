@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
-import {
-  joinFacts,
-  partBrand,
-  partName,
-  WEAR_COLORS,
-  wearState,
-} from '../../components/garage/wearWords';
+import { partBrand, partName, WEAR_COLORS, wearState } from '../../components/garage/wearWords';
 import { ListRow, RowGroup } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { carName } from '../../domain/names';
+import { carName, joinFacts } from '../../domain/names';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { listDueParts } from '../../services/garage/parts';
 

@@ -7,6 +7,7 @@ import { LapCountDial, LapDials } from '../../components/recording/LapDials';
 import { Column, IconButton, Row, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { LiveRecording } from '../../domain/liveRecording';
+import { joinFacts } from '../../domain/names';
 import { useGpsSignal } from '../../hooks/recording/useGps';
 import { usePhoneSettings } from '../../hooks/settings/useSettings';
 import { useUnits } from '../../hooks/useUnits';
@@ -41,7 +42,7 @@ export function InCar({ live, isStopping, onStop }: InCarProps): ReactElement {
             {live.lapNumber === 0 ? recording.outLap : common.lapName(live.lapNumber)}
           </Text>
           <Text variant="caption" color="inkSoft" numberOfLines={1}>
-            {recording.lapsTimed(live.lastLap?.number ?? 0)} · {place}
+            {joinFacts(recording.lapsTimed(live.lastLap?.number ?? 0), place)}
           </Text>
         </Column>
         <GpsChip signal={signal} units={units} />

@@ -1,11 +1,11 @@
 import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { joinFacts } from '../../components/garage/wearWords';
 import { DiffTable } from '../../components/setups/DiffTable';
 import { PaceComparison } from '../../components/setups/PaceComparison';
 import { EmptyState, Loaded, Pair, Screen, SelectField } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import { diffSheets } from '../../domain/setups/diff';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useUnits } from '../../hooks/useUnits';
@@ -33,7 +33,7 @@ function Comparison({ choices, from, to, onChoose }: ComparisonProps): ReactElem
   const options = choices.map(({ eventId, date, place, carName, bestLapMs }) => ({
     value: eventId,
     label: words.shortDate(date),
-    detail: joinFacts(place, carName, bestLapMs && formatLapTime(bestLapMs)),
+    detail: joinFacts(place, carName, bestLapMs !== null && formatLapTime(bestLapMs)),
   }));
   // Picking the other side's setup swaps the two.
   const choose = (fromId: string, toId: string): void =>

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EditorScreen, FormText } from '../../components/forms';
-import { joinFacts } from '../../components/garage/wearWords';
 import { Banner, Button, Loaded, Section } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
+import { joinFacts } from '../../domain/names';
 import { useSheetEditor } from '../../hooks/setups/useSheetEditor';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { openSheet, type OpenedSheet } from '../../services/setups/sheets';

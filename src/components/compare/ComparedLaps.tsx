@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { AnalysedLap } from '../../domain/analysis/analyseLaps';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import { space } from '../../theme';
 import { verdictOf } from '../laps/lapVerdict';
 import { TimeGap } from '../laps/TimeGap';
@@ -20,12 +21,12 @@ export function ComparedLaps({ laps }: { laps: readonly AnalysedLap[] }): ReactE
       {laps.map((lap, index) => {
         const gapMs = lap.timeMs - laps[0]!.timeMs;
         const conditions = lap.conditions && common.conditions[lap.conditions];
-        const name = [common.lapName(lap.number), conditions, verdictOf(lap, strings)];
+        const name = joinFacts(common.lapName(lap.number), conditions, verdictOf(lap, strings));
         return (
           <Row key={lap.id} accessible gap="base" style={styles.row}>
             <LapKey lapIndex={index} />
             <Column gap="none" grows>
-              <Text variant="label">{name.filter(Boolean).join(' · ')}</Text>
+              <Text variant="label">{name}</Text>
               <Text variant="caption" color="inkSoft">
                 {whenDriven(lap, strings)}
               </Text>

@@ -1,4 +1,5 @@
 import type { SessionFacts } from '../../domain/analysis/loggedLap';
+import { joinFacts } from '../../domain/names';
 import type { Strings } from '../../i18n';
 
 export function whenDriven({ date, startedAt }: SessionFacts, { common }: Strings): string {
@@ -10,5 +11,5 @@ export function howTimed(
   { common }: Strings,
 ): string {
   const timing = common.timedWith(common.sources[source], rateHz);
-  return conditions ? `${timing} · ${common.conditions[conditions]}` : timing;
+  return joinFacts(timing, conditions && common.conditions[conditions]);
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import type { Counted } from '../../domain/sameRun';
 import type { SessionSummary } from '../../domain/summaries';
 import { Banner, Choices, Column, Divider, optionsOf, Row, Text } from '../ui';
@@ -14,7 +15,7 @@ function Rival({ session }: { session: SessionSummary }): ReactElement {
       <Column gap="none" grows>
         <Text variant="label">{common.timedWith(common.sources[source], rateHz)}</Text>
         <Text variant="detail" color="inkSoft">
-          {[common.date(startedAt), common.time(startedAt), laps].join(' · ')}
+          {joinFacts(common.date(startedAt), common.time(startedAt), laps)}
         </Text>
       </Column>
       <Text variant="figure">{bestLapMs === null ? common.none : formatLapTime(bestLapMs)}</Text>

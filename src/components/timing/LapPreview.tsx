@@ -5,6 +5,7 @@ import { bestLapOf } from '../../domain/analysis/loggedLap';
 import type { ChosenLap } from '../../domain/laps/carryChoices';
 import { timedLapsOf } from '../../domain/laps/lap';
 import { formatLapTime } from '../../domain/lapTime';
+import { joinFacts } from '../../domain/names';
 import { space } from '../../theme';
 import { verdictOf } from '../laps/lapVerdict';
 import { Card, Column, Row, Stat, Text } from '../ui';
@@ -51,7 +52,7 @@ function LapCell({ lap, isBest }: { lap: ChosenLap; isBest: boolean }): ReactEle
         {formatLapTime(lap.timeMs)}
       </Text>
       <Text variant="caption" color={isBest ? 'brandInk' : 'inkSoft'}>
-        {[strings.common.lapName(lap.number), note].filter(Boolean).join(' · ')}
+        {joinFacts(strings.common.lapName(lap.number), note)}
       </Text>
     </Column>
   );

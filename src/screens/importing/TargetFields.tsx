@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { FormDate, FormSelect } from '../../components/forms';
+import { carOptions, placeOptions } from '../../components/logbook/options';
 import { PlaceNameFields } from '../../components/logbook/PlaceNameFields';
 import { Column } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { carName, placeName } from '../../domain/names';
+import { placeName } from '../../domain/names';
 import type { ImportReview } from '../../hooks/importing/useImportReview';
 import type { Strings } from '../../i18n';
 import type { ImportDraft } from '../../services/importing/prepareImport';
@@ -24,11 +25,8 @@ function NewEventFields(props: TargetFieldsProps): ReactElement {
   const { control, values } = props.review;
   const strings = useStrings();
   const { event } = strings.logbook;
-  const places = props.draft.places.map(({ id, trackName, name }) => ({
-    value: id,
-    label: placeName(trackName, name),
-  }));
-  const cars = props.draft.cars.map((car) => ({ value: car.id, label: carName(car) }));
+  const places = placeOptions(props.draft.places);
+  const cars = carOptions(props.draft.cars);
 
   return (
     <>

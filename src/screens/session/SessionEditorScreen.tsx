@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EditorScreen, FormChoices, FormText } from '../../components/forms';
+import { EditorScreen, FormChoices, FormNotes } from '../../components/forms';
 import { Loaded, optionsOf } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { Session } from '../../domain/rows';
@@ -23,13 +23,7 @@ function SessionEditor({ edited }: { edited: Session }): ReactElement {
         label={common.conditionsLabel}
         options={conditions}
       />
-      <FormText
-        control={control}
-        name="notes"
-        label={common.notes}
-        hint={common.notesHint}
-        multiline
-      />
+      <FormNotes control={control} name="notes" />
     </EditorScreen>
   );
 }

@@ -8,11 +8,10 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useTheme } from '../../contexts/ThemeContext';
+import { SIDEWAYS, TAP_SLOP } from '../ui';
 import { moveCursor, useRestingShare, type Cursor, type CursorHolder } from './cursor';
 import { AXIS_WIDTH } from './LapPlot';
 
-/** A finger that first goes this far sideways drags the cursor. Up or down, it scrolls the page. */
-const SLOP = 8;
 const SPOKEN_STEP_SHARE = 0.02;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -37,13 +36,12 @@ export function Scrubber({ cursor, label, describe, children }: ScrubberProps): 
   };
   const drag = usePanGesture({
     testID: label,
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
+    ...SIDEWAYS,
     onActivate: ({ x }) => moveTo(x, 'finger'),
     onUpdate: ({ x }) => moveTo(x, 'finger'),
     onDeactivate: () => heldBy.set('nobody'),
   });
-  const tap = useTapGesture({ maxDistance: SLOP, onActivate: ({ x }) => moveTo(x, 'nobody') });
+  const tap = useTapGesture({ maxDistance: TAP_SLOP, onActivate: ({ x }) => moveTo(x, 'nobody') });
   const gesture = useCompetingGestures(drag, tap);
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: share.get() * plotWidth.get() }],

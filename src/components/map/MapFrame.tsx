@@ -6,7 +6,7 @@ import type { GeoPoint } from '../../domain/geo';
 import type { TimingLine } from '../../domain/timingLine';
 import type { UnitSystem } from '../../domain/units';
 import { space } from '../../theme';
-import { Column, Row, RowGroup } from '../ui';
+import { Column, Row, RowGroup, TAP_SLOP } from '../ui';
 import { GridMap } from './GridMap';
 import { SpeedLegend } from './SpeedLegend';
 import { StartFinish } from './StartFinish';
@@ -17,7 +17,6 @@ import { toGeo, type Viewport } from './viewport';
 import { ZoomButtons } from './ZoomButtons';
 
 const USUAL_HEIGHT = 260;
-const TAP_SLOP = 8;
 
 export interface MapProps {
   units: UnitSystem;

@@ -6,6 +6,7 @@ import {
   type ComposedGesture,
 } from 'react-native-gesture-handler';
 import type { GeoPoint } from '../../domain/geo';
+import { SIDEWAYS } from '../ui';
 import {
   cameraHolding,
   cameraShowing,
@@ -19,8 +20,6 @@ import {
 const CLOSEST_METRES_PER_POINT = 0.2;
 /** Wide enough to find a circuit from home. */
 const ROAMING_METRES_PER_POINT = 2000;
-/** A drag that starts sideways moves the map. One that starts up or down scrolls the page. */
-const DRAG_SLOP: [number, number] = [-8, 8];
 
 interface MovableViewport {
   viewport: Viewport;
@@ -54,8 +53,7 @@ export function useViewport(
     runOnJS: true,
     enabled: mayRoam || moved !== null,
     maxPointers: 1,
-    activeOffsetX: DRAG_SLOP,
-    failOffsetY: DRAG_SLOP,
+    ...SIDEWAYS,
     onActivate: (finger) => gripAt(finger),
     onUpdate: (finger) => hold(grip.current.place, finger, grip.current.metresPerPoint),
   });

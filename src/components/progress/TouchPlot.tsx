@@ -9,11 +9,10 @@ import {
 import { useStrings } from '../../contexts/LanguageContext';
 import type { ShownEvent } from '../../domain/progressFilters';
 import { nearestPoint, type PlotPoint, type ProgressPlot } from '../../domain/progressPlot';
+import { SIDEWAYS, TAP_SLOP } from '../ui';
 import { MARGIN, PlotDrawing } from './PlotDrawing';
 
 const PLOT_HEIGHT = 170;
-/** A finger that first goes this far sideways picks events. Up or down, it scrolls the page. */
-const SLOP = 8;
 
 interface TouchPlotProps {
   plot: ProgressPlot<ShownEvent>;
@@ -32,13 +31,12 @@ export function TouchPlot({ plot, chosen, onChoose }: TouchPlotProps): ReactElem
   }
   const drag = usePanGesture({
     runOnJS: true,
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
+    ...SIDEWAYS,
     onUpdate: ({ x }) => chooseNear({ x: x - MARGIN.left }),
   });
   const tap = useTapGesture({
     runOnJS: true,
-    maxDistance: SLOP,
+    maxDistance: TAP_SLOP,
     onActivate: ({ x, y }) => chooseNear({ x: x - MARGIN.left, y: y - MARGIN.top }),
   });
   const gesture = useCompetingGestures(drag, tap);

@@ -7,6 +7,7 @@ export * from './Choices';
 export * from './DateField';
 export * from './EmptyState';
 export * from './Field';
+export * from './gestures';
 export * from './Icon';
 export * from './IconButton';
 export * from './JobProgress';

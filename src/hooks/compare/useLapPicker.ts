@@ -7,9 +7,8 @@ import {
   listTracedSessions,
   type TracedSession,
 } from '../../services/analysis/tracedLaps';
+import { useGrowingList } from '../useGrowingList';
 import { useLogbookQuery } from '../useLogbookQuery';
-
-const SESSIONS_A_PAGE = 30;
 
 export interface LapPicking {
   sessions: UseQueryResult<TracedSession[]>;
@@ -24,11 +23,11 @@ export interface LapPicking {
 }
 
 export function useLapPicker({ layoutId, laps }: ChosenLaps): LapPicking {
-  const [count, setCount] = useState(SESSIONS_A_PAGE);
   const [picked, setPicked] = useState(laps);
   const [openedId, setOpenedId] = useState<string | null | undefined>(laps.at(-1)?.sessionId);
-  const sessions = useLogbookQuery(['tracedSessions', layoutId, count], (reader) =>
-    listTracedSessions(reader, layoutId, count),
+  const { query: sessions, loadMore } = useGrowingList(
+    ['tracedSessions', layoutId],
+    (reader, count) => listTracedSessions(reader, layoutId, count),
   );
   const newestId = sessions.data?.[0]?.id ?? null;
   const openSessionId = openedId === undefined ? newestId : openedId;
@@ -39,9 +38,7 @@ export function useLapPicker({ layoutId, laps }: ChosenLaps): LapPicking {
 
   return {
     sessions,
-    loadMore() {
-      if (sessions.data?.length === count) setCount(count + SESSIONS_A_PAGE);
-    },
+    loadMore,
     openSessionId,
     openLaps: lapsRead.filter((lap) => lap.sessionId === openSessionId && lap.number > 0),
     toggleSession: (sessionId) => setOpenedId(sessionId === openSessionId ? null : sessionId),

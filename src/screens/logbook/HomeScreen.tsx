@@ -71,12 +71,12 @@ function FirstTrackDay(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const router = useRouter();
-  const { events, loadMore } = useEventList();
+  const { query, loadMore } = useEventList();
 
   return (
     <Column grows>
       <Tabs.Screen options={{ headerTitle: () => <Brand />, headerRight: () => <SyncBadge /> }} />
-      <Loaded query={events}>
+      <Loaded query={query}>
         {(newestFirst) => (
           <CardList
             data={newestFirst}

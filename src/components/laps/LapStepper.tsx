@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { LoggedLap } from '../../domain/analysis/loggedLap';
 import { formatLapTime } from '../../domain/lapTime';
-import { IconButton, Row, Text } from '../ui';
-import { StepButton } from './StepButton';
+import { IconButton, Row, StepButton, Text } from '../ui';
 
 interface LapStepperProps {
   laps: readonly LoggedLap[];

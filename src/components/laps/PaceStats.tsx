@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime, formatSeconds } from '../../domain/lapTime';
 import { BEST_COUNT } from '../../domain/stats';
-import { Row, Stat } from '../ui';
-import { StepButton } from './StepButton';
+import { Row, Stat, StepButton } from '../ui';
 
 interface PaceStatsProps {
   pace: { bestAverageMs: number | null; consistencyPercent: number | null; lapCount: number };

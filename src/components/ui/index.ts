@@ -25,6 +25,7 @@ export * from './SelectField';
 export * from './Sheet';
 export * from './Stacks';
 export * from './Stat';
+export * from './StepButton';
 export * from './Tappable';
 export * from './Text';
 export * from './TextField';

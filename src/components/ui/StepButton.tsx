@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Tappable, type IconName } from '../ui';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 interface StepButtonProps<Value> {
   icon: IconName;

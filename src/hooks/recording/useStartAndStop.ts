@@ -2,13 +2,14 @@ import { useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { isDiskFull } from '../../services/database/diskFull';
 import { prepareToRecord } from '../../services/recording/access';
 import type { Destination } from '../../services/recording/destination';
 import type { SavedRecording } from '../../services/recording/sessionRows';
+import { useDialogs } from '../useDialogs';
 
 export function useStart(): { isStarting: boolean; start(destination: Destination): void } {
   const { device, recorder } = useServices();
+  const dialogs = useDialogs();
   const strings = useStrings();
   const [isStarting, setIsStarting] = useState(false);
 
@@ -20,7 +21,7 @@ export function useStart(): { isStarting: boolean; start(destination: Destinatio
       device.system.buzz();
     } catch (error) {
       const { title, message } = strings.recording.startFailed;
-      device.dialogs.alert(title, isDiskFull(error) ? strings.common.errors.diskFull : message);
+      dialogs.alertFailure(title, error, message);
     } finally {
       setIsStarting(false);
     }
@@ -32,6 +33,7 @@ export function useStart(): { isStarting: boolean; start(destination: Destinatio
 /** Stopping leads to the session, so `isStopping` stays true unless it fails. */
 export function useStop(): { isStopping: boolean; stop(): void } {
   const { device, recorder } = useServices();
+  const dialogs = useDialogs();
   const { common, recording } = useStrings();
   const router = useRouter();
   const navigation = useNavigation();
@@ -39,7 +41,7 @@ export function useStop(): { isStopping: boolean; stop(): void } {
 
   function leaveFor(saved: SavedRecording | null): void {
     const { title, message } = recording.nothingRecorded;
-    if (!saved) device.dialogs.alert(title, message);
+    if (!saved) dialogs.alert(title, message);
     // If the driver went back during the save, the screen replaced here would be Home.
     if (!navigation.isFocused()) return;
     if (!saved) return router.back();
@@ -49,9 +51,8 @@ export function useStop(): { isStopping: boolean; stop(): void } {
   }
 
   function explain(error: unknown): void {
-    const { saveFailed, diskFull } = common.errors;
     setIsStopping(false);
-    device.dialogs.alert(saveFailed, isDiskFull(error) ? diskFull : recording.stopFailed);
+    dialogs.alertFailure(common.errors.saveFailed, error, recording.stopFailed);
   }
 
   return {

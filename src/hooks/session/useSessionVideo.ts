@@ -4,6 +4,7 @@ import { removeVideo } from '../../services/importing/keptVideos';
 import { relinkVideo } from '../../services/importing/relinkVideo';
 import { useFootage, type SessionFootage } from '../analysis/useFootage';
 import { useConfirmedDelete } from '../useConfirmedDelete';
+import { useDialogs } from '../useDialogs';
 import { useLongJob, type LongJob } from '../useLongJob';
 
 export interface SessionVideo extends SessionFootage {
@@ -30,8 +31,8 @@ export function useVideoRelink(
 ): Omit<LongJob, 'run'> & { relink(): Promise<void> } {
   const { device } = useServices();
   const database = useDatabase();
-  const { common, session } = useStrings();
-  const { relinkFailed, otherRecording } = session.video;
+  const dialogs = useDialogs();
+  const { relinkFailed, otherRecording } = useStrings().session.video;
   const { run, ...job } = useLongJob();
 
   return {
@@ -39,10 +40,10 @@ export function useVideoRelink(
     async relink() {
       try {
         const ran = await run((options) => relinkVideo(database, device, sessionId, options));
-        if (ran?.result === 'otherRecording') device.dialogs.alert(relinkFailed, otherRecording);
+        if (ran?.result === 'otherRecording') dialogs.alert(relinkFailed, otherRecording);
       } catch (error) {
         console.warn(error);
-        device.dialogs.alert(relinkFailed, common.errors.nothingChanged);
+        dialogs.alertFailure(relinkFailed, error);
       }
     },
   };

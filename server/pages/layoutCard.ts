@@ -8,7 +8,7 @@ import {
   SHORT_TREND_DAYS,
 } from '../../src/domain/progress';
 import type { PublicLayout } from '../../src/domain/publicStats';
-import { BEST_COUNT } from '../../src/domain/stats';
+import { BEST_COUNT, formatConsistency } from '../../src/domain/stats';
 import { progressChart } from './progressChart';
 import { countOf, formatDate } from './wording';
 
@@ -31,7 +31,11 @@ function bestAverage({ bestAverageMs }: Progress): SafeHtml {
 function consistency({ consistencyPercent, lapCount }: Progress): SafeHtml {
   const label = 'Consistency';
   if (consistencyPercent === null) return statistic(label, '—', 'Needs 2 laps');
-  return statistic(label, `${consistencyPercent.toFixed(1)}%`, `Over ${countOf(lapCount, 'lap')}`);
+  return statistic(
+    label,
+    formatConsistency(consistencyPercent),
+    `Over ${countOf(lapCount, 'lap')}`,
+  );
 }
 
 function trend({ paceTrend }: Progress): SafeHtml {

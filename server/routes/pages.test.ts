@@ -41,7 +41,7 @@ describeOnEachStore('the public page', (server) => {
   it('shows the best-5 average and the consistency', async () => {
     const page = await pageWith(trackDay({ lapSeconds: [100, 101, 102, 103, 104] }).all);
 
-    expect(page).toMatch(/Best-5 average.*102\.0 s.*Consistency.*1\.4%.*Over 5 laps/s);
+    expect(page).toMatch(/Best-5 average.*102\.0 s.*Consistency.*1\.4 %.*Over 5 laps/s);
   });
 
   it('describes itself to link previews', async () => {

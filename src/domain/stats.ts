@@ -19,6 +19,11 @@ export function consistencyPercent(lapTimesMs: readonly number[]): number | null
   return (standardDeviation(lapTimesMs) / mean(lapTimesMs)) * 100;
 }
 
+/** `1.4 %` */
+export function formatConsistency(percent: number): string {
+  return `${percent.toFixed(1)} %`;
+}
+
 export interface EventBest {
   date: string;
   bestLapMs: number;

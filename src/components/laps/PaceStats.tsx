@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime, formatSeconds } from '../../domain/lapTime';
-import { BEST_COUNT } from '../../domain/stats';
+import { BEST_COUNT, formatConsistency } from '../../domain/stats';
 import { Row, Stat, StepButton } from '../ui';
 
 interface PaceStatsProps {
@@ -40,7 +40,7 @@ export function PaceStats({ pace, bestCount, onBestCountChange }: PaceStatsProps
       </Row>
       <Stat
         grows={false}
-        value={consistencyPercent === null ? common.none : `${consistencyPercent.toFixed(1)} %`}
+        value={consistencyPercent === null ? common.none : formatConsistency(consistencyPercent)}
         label={session.consistency}
         note={session.validLapCount(lapCount)}
       />

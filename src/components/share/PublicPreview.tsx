@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage, useStrings } from '../../contexts/LanguageContext';
 import { formatLapTime } from '../../domain/lapTime';
-import { placeName } from '../../domain/names';
+import { joinFacts, placeName } from '../../domain/names';
 import type { Season } from '../../domain/progress';
 import type { PublicLayout, PublicStats } from '../../domain/publicStats';
-import { BEST_COUNT } from '../../domain/stats';
+import { BEST_COUNT, formatConsistency } from '../../domain/stats';
 import { space } from '../../theme';
 import { TimeGap } from '../laps/TimeGap';
 import { Card, Column, Divider, Row, Stat, Text } from '../ui';
@@ -38,7 +38,7 @@ function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
         size="large"
         color="brandInk"
         value={formatLapTime(best.bestLapMs)}
-        label={`${common.bestLap} · ${common.date(best.date)}`}
+        label={joinFacts(common.bestLap, common.date(best.date))}
       />
       {layout.events.length > 1 && <BestLapPlot progress={layout} />}
       <Row wraps>
@@ -47,7 +47,7 @@ function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
           label={session.bestAverage(BEST_COUNT.initial)}
         />
         <Stat
-          value={consistencyPercent === null ? common.none : `${consistencyPercent.toFixed(1)}%`}
+          value={consistencyPercent === null ? common.none : formatConsistency(consistencyPercent)}
           label={session.consistency}
         />
       </Row>

@@ -5,7 +5,7 @@ export interface Footage {
   durationMs: number;
 }
 
-export function footageEndMs({ startMs, durationMs }: Footage): number {
+function footageEndMs({ startMs, durationMs }: Footage): number {
   'worklet';
   return startMs + durationMs;
 }

@@ -14,10 +14,9 @@ import { createLiveDelta, type LiveDelta } from './liveDelta';
 import type { TracedLap } from './tracedLap';
 
 function deltasThrough(lap: TracedLap, live: LiveDelta, fromMs = 0) {
-  live.startLap();
   return fixesOf(lap.trace)
     .filter((fix) => fix.tMs >= lap.startMs + fromMs && fix.tMs <= endMsOf(lap))
-    .map((fix) => live.deltaMsAt(fix, fix.tMs - lap.startMs) ?? NaN);
+    .map((fix) => live(fix, fix.tMs - lap.startMs) ?? NaN);
 }
 
 const [best, slower] = timedLaps(driveLaps([90, 92], { rateHz: 10 }), startFinish);
@@ -26,19 +25,12 @@ it('grows to the difference in lap time', () => {
   expect(deltasThrough(slower!, createLiveDelta(best!)).at(-1)).toBeCloseTo(2000, -1);
 });
 
-it('starts again from zero on the next lap', () => {
-  const live = createLiveDelta(best!);
-  deltasThrough(slower!, live);
-
-  expect(deltasThrough(slower!, live)[0]).toBeCloseTo(0, -1);
-});
-
 it('finds the car when it is picked up in mid-lap', () => {
   expect(deltasThrough(slower!, createLiveDelta(best!), 46_000)[0]).toBeCloseTo(1000, -1);
 });
 
 it('has nothing to say away from the circuit', () => {
-  expect(createLiveDelta(flyingLap()).deltaMsAt(pointOnLoop(0), 1000)).toBeNull();
+  expect(createLiveDelta(flyingLap())(pointOnLoop(0), 1000)).toBeNull();
 });
 
 it.each(CIRCUITS)('stays near zero at 1 Hz for the same driving at $name', (circuit) => {

@@ -67,7 +67,7 @@ export class LapTimer {
   }
 
   private measureDelta(fix: TrustedFix): void {
-    this.deltaMs = this.liveDelta?.deltaMsAt(fix, fix.timeMs - this.lapStartMs!) ?? null;
+    this.deltaMs = this.liveDelta?.(fix, fix.timeMs - this.lapStartMs!) ?? null;
   }
 
   private cut(): void {

@@ -7,7 +7,6 @@ export interface SamplePlace {
   offset: number;
   size: number;
   startMs: number;
-  durationMs: number;
 }
 
 export interface SampleTable {
@@ -90,10 +89,9 @@ export function parseSampleTable(stbl: DataView, clock: TrackClock): SampleTable
     for (const offset of sampleOffsets(stscRows, chunks, sizes)) {
       const ticks = durations.next().value;
       if (ticks === undefined) return;
-      const durationMs = ticks * clock.msPerTick;
-      yield { offset, size: sizes.at(index), startMs, durationMs };
+      yield { offset, size: sizes.at(index), startMs };
       index += 1;
-      startMs += durationMs;
+      startMs += ticks * clock.msPerTick;
     }
   }
 

@@ -14,7 +14,7 @@ interface PaceComparisonProps {
 }
 
 function EventFacts({ place, carName, conditions }: ComparedEvent): ReactElement {
-  const { common, setups } = useStrings();
+  const { common } = useStrings();
   const weather = conditions.map((each) => common.conditions[each]);
   return (
     <Column gap="none">
@@ -22,7 +22,7 @@ function EventFacts({ place, carName, conditions }: ComparedEvent): ReactElement
         {place}
       </Text>
       <Text variant="detail" color="inkSoft" numberOfLines={3}>
-        {joinFacts(carName ?? setups.compare.noCar, ...weather)}
+        {joinFacts(carName ?? common.noCar, ...weather)}
       </Text>
     </Column>
   );

@@ -45,7 +45,7 @@ function NewEventFields(props: TargetFieldsProps): ReactElement {
           control={control}
           name="carId"
           label={event.car}
-          options={[...cars, { value: null, label: event.noCar }]}
+          options={[...cars, { value: null, label: strings.common.noCar }]}
         />
       )}
     </>

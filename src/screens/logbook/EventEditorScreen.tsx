@@ -25,7 +25,7 @@ function carsToChoose({ event, cars }: EventEditorData): Option<string>[] {
 
 function EventForm(data: EventEditorData): ReactElement {
   const { event, places } = data;
-  const { logbook } = useStrings();
+  const { common, garage, logbook } = useStrings();
   const words = logbook.event;
   const editor = useEventEditor(data);
   const { control, setValue } = editor.form;
@@ -55,13 +55,13 @@ function EventForm(data: EventEditorData): ReactElement {
           control={control}
           name="carId"
           label={words.car}
-          options={[...carsToChoose(data), { value: null, label: words.noCar }]}
+          options={[...carsToChoose(data), { value: null, label: common.noCar }]}
         />
         <Button
           variant="quiet"
           size="small"
           icon="add"
-          label={words.addCar}
+          label={garage.addCar}
           onPress={() => setAdding('carId')}
           style={styles.add}
         />

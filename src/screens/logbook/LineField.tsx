@@ -20,7 +20,8 @@ interface LineFieldProps {
 
 /** Sets a start/finish line where there is no trace to put it on. */
 export function LineField({ line, onChange }: LineFieldProps): ReactElement {
-  const words = useStrings().logbook.line;
+  const { common, logbook } = useStrings();
+  const words = logbook.line;
   const { units } = useUnits();
   const isOnline = useIsOnline();
   const hasRealMap = useNativeViews().Map !== null && isOnline;
@@ -55,7 +56,7 @@ export function LineField({ line, onChange }: LineFieldProps): ReactElement {
       {problem && (
         <Banner tone="caution" {...words.problems[problem]}>
           {problem === 'notAllowed' && (
-            <Button variant="secondary" label={words.openSettings} onPress={openSettings} />
+            <Button variant="secondary" label={common.openSettings} onPress={openSettings} />
           )}
         </Banner>
       )}

@@ -7,7 +7,7 @@ import { blockerOf } from '../../services/recording/access';
 
 /** Says what blocks or endangers a recording, and links to Settings. */
 export function AccessBanner({ access }: { access: LocationAccess }): ReactElement | null {
-  const { recording } = useStrings();
+  const { common, recording } = useStrings();
   const { system, gps } = useServices().device;
   const blocker = blockerOf(access);
   if (!blocker && access.permission === 'always') return null;
@@ -16,7 +16,7 @@ export function AccessBanner({ access }: { access: LocationAccess }): ReactEleme
   const open = blocker === 'servicesOff' ? gps.openServicesSettings : system.openSettings;
   return (
     <Banner tone={blocker ? 'error' : 'caution'} {...text}>
-      <Button variant="secondary" size="small" label={recording.openSettings} onPress={open} />
+      <Button variant="secondary" size="small" label={common.openSettings} onPress={open} />
     </Banner>
   );
 }

@@ -16,7 +16,7 @@ interface DestinationFieldsProps {
 }
 
 export function DestinationFields({ paddock, choice }: DestinationFieldsProps): ReactElement {
-  const { recording } = useStrings();
+  const { common, recording } = useStrings();
   const { layoutId, isLocating } = choice;
   const places = [
     ...(isLocating ? [{ value: FIND_BY_GPS, label: recording.findTrack }] : []),
@@ -50,7 +50,7 @@ export function DestinationFields({ paddock, choice }: DestinationFieldsProps): 
       {cars.length > 0 && (
         <SelectField
           label={recording.car}
-          options={[...cars, { value: null, label: recording.noCar }]}
+          options={[...cars, { value: null, label: common.noCar }]}
           value={choice.carId}
           onChange={choice.chooseCar}
         />

@@ -3,7 +3,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 export const common = {
   appName: 'Stintbook',
-  tagline: 'Every lap, every season.',
   tabs: { home: 'Home', tracks: 'Tracks', garage: 'Garage', settings: 'Settings' },
 
   save: 'Save',
@@ -13,8 +12,10 @@ export const common = {
   delete: 'Delete',
   edit: 'Edit',
   showMore: 'Show more',
+  openSettings: 'Open settings',
   tryAgain: 'Try again',
   loading: 'Loading',
+  noCar: 'No car',
   notes: 'Notes',
   notesHint: 'Private. Never on your public page.',
   none: '—',

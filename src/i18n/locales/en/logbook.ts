@@ -14,8 +14,6 @@ export const logbook = {
     place: 'Track and layout',
     choosePlace: 'Choose a track, or add one.',
     car: 'Car',
-    noCar: 'No car',
-    addCar: 'Add car',
     organiser: 'Organiser',
     noLaps: 'No laps yet',
     validLaps: 'Valid laps',
@@ -67,7 +65,6 @@ export const logbook = {
     clear: 'Remove line',
     onTrace: 'Place it on a recorded lap',
     onTraceDetail: 'Your sessions here can then be timed again.',
-    openSettings: 'Open settings',
     problems: {
       notAllowed: {
         title: 'Location is off',

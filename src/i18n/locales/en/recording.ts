@@ -9,14 +9,12 @@ export const recording = {
   trackName: 'Track name (optional)',
   unnamedTrack: (date: string): string => `New track, ${date}`,
   car: 'Car',
-  noCar: 'No car',
   joinsEvent: 'Joins today’s event.',
   startsEvent: 'Starts a new event for today.',
   speak: { title: 'Speak lap times', detail: 'After each lap, while the screen is on' },
   hide: { title: 'Hide times while driving', detail: 'Not shown or spoken until you stop' },
   forceQuitReminder: 'Locking the phone is fine. Swiping the app away stops GPS.',
 
-  openSettings: 'Open settings',
   blockers: {
     denied: {
       title: 'Location access is off',

@@ -58,7 +58,6 @@ export const setups = {
     to: 'Setup B',
     shortDate: common.date,
     average: 'Average',
-    noCar: 'No car',
     changeCount: (count: number): string =>
       count === 0 ? 'No changes' : `${count} ${count === 1 ? 'change' : 'changes'}`,
     changedField: (field: string, from: string, to: string): string =>

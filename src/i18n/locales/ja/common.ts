@@ -4,7 +4,6 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   appName: 'Stintbook',
-  tagline: 'すべてのラップを、すべてのシーズンを。',
   tabs: { home: 'ホーム', tracks: 'サーキット', garage: 'ガレージ', settings: '設定' },
 
   save: '保存',
@@ -14,8 +13,10 @@ export const common: typeof english = {
   delete: '削除',
   edit: '編集',
   showMore: 'さらに表示',
+  openSettings: '設定を開く',
   tryAgain: '再試行',
   loading: '読み込み中',
+  noCar: '車両なし',
   notes: 'メモ',
   notesHint: '非公開です。公開ページには表示されません。',
   none: '—',

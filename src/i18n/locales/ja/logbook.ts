@@ -16,8 +16,6 @@ export const logbook: typeof english = {
     place: 'サーキットとレイアウト',
     choosePlace: 'サーキットを選ぶか、追加してください。',
     car: '車両',
-    noCar: '車両なし',
-    addCar: '車両を追加',
     organiser: '主催者',
     noLaps: 'ラップなし',
     validLaps: '有効ラップ',
@@ -69,7 +67,6 @@ export const logbook: typeof english = {
     clear: 'ラインを削除',
     onTrace: '記録したラップ上で設定',
     onTraceDetail: 'ここでのセッションを再計時できます。',
-    openSettings: '設定を開く',
     problems: {
       notAllowed: {
         title: '位置情報がオフです',

@@ -11,14 +11,12 @@ export const recording: typeof english = {
   trackName: 'サーキット名（任意）',
   unnamedTrack: (date) => `新しいサーキット（${date}）`,
   car: '車両',
-  noCar: '車両なし',
   joinsEvent: '今日の走行会に追加します。',
   startsEvent: '今日の走行会を新しく作成します。',
   speak: { title: 'ラップタイムを読み上げる', detail: '画面の点灯中、1周ごとに読み上げます' },
   hide: { title: '走行中はタイムを隠す', detail: '停止するまで表示も読み上げもしません' },
   forceQuitReminder: '画面ロック中も計測できます。アプリを終了するとGPSが止まります。',
 
-  openSettings: '設定を開く',
   blockers: {
     denied: {
       title: '位置情報が許可されていません',

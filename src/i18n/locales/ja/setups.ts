@@ -58,7 +58,6 @@ export const setups: typeof english = {
     to: 'セット B',
     shortDate: (isoDate) => isoDate.replaceAll('-', '/'),
     average: '平均',
-    noCar: '車両なし',
     changeCount: (count) => (count === 0 ? '変更なし' : `変更 ${count}件`),
     changedField: (field, from, to) => `${field}：${from}から${to}に変更`,
     sameField: (field, value) => `${field}：${value}のまま`,

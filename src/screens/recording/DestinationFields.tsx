@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { carOptions, placeOptions } from '../../components/logbook/options';
-import { ListRow, RowGroup, SelectField, TextField } from '../../components/ui';
+import { SelectField, TextField } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { LIMITS } from '../../domain/limits';
-import { carName, placeName } from '../../domain/names';
-import type { TrackEvent } from '../../domain/rows';
 import type { DestinationChoice } from '../../hooks/recording/useDestination';
 import type { Paddock } from '../../services/recording/destination';
 
@@ -56,25 +54,5 @@ export function DestinationFields({ paddock, choice }: DestinationFieldsProps): 
         />
       )}
     </>
-  );
-}
-
-/** The event that Record was opened from, in place of the fields. */
-export function EventSummary({
-  paddock,
-  event,
-}: {
-  paddock: Paddock;
-  event: TrackEvent;
-}): ReactElement {
-  const { common } = useStrings();
-  const place = paddock.places.find(({ id }) => id === event.layoutId);
-  const car = paddock.cars.find(({ id }) => id === event.carId);
-  return (
-    <RowGroup>
-      {place && <ListRow icon="map-outline" title={placeName(place.trackName, place.name)} />}
-      <ListRow icon="calendar-outline" title={common.date(event.date)} />
-      {car && <ListRow icon="car-sport-outline" title={carName(car)} />}
-    </RowGroup>
   );
 }

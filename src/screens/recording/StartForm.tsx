@@ -9,7 +9,8 @@ import { useStart } from '../../hooks/recording/useStartAndStop';
 import type { Paddock } from '../../services/recording/destination';
 import { space } from '../../theme';
 import { DrivingOptions } from '../settings/DrivingOptions';
-import { DestinationFields, EventSummary } from './DestinationFields';
+import { ChosenEvent } from './ChosenEvent';
+import { DestinationFields } from './DestinationFields';
 
 interface StartFormProps {
   paddock: Paddock;
@@ -31,7 +32,7 @@ export function StartForm({ paddock, position, canStart, children }: StartFormPr
       <Screen>
         {children}
         {event ? (
-          <EventSummary paddock={paddock} event={event} />
+          <ChosenEvent paddock={paddock} event={event} />
         ) : (
           <DestinationFields paddock={paddock} choice={choice} />
         )}

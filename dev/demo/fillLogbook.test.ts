@@ -72,9 +72,10 @@ it('leaves one part nearly due', async () => {
   ]);
 });
 
-it('has replaced parts on both cars', async () => {
-  expect(await listPastParts(database, MX5)).not.toEqual([]);
-  expect(await listPastParts(database, GR86)).not.toEqual([]);
+it.each([MX5, GR86])('has replaced parts on car %#', async (carId) => {
+  const { parts } = await listPastParts(database, { carId }, 10);
+
+  expect(parts).not.toEqual([]);
 });
 
 it('gives every event a setup', async () => {

@@ -1,13 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import licences from '../../../assets/licences.json';
 import { dependencies } from '../../../package.json';
+import { tap } from '../../../test/gestures';
 import { openApp } from '../../../test/openApp';
 import { startPhone } from '../../../test/testPhone';
 
 it('shows the privacy policy to someone who has not signed in', async () => {
   await openApp(await startPhone(), '/about');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Privacy policy' }));
+  await tap('Privacy policy');
 
   expect(await screen.findByText('What stays on your phone')).toBeOnTheScreen();
 });

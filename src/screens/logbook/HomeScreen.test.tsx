@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { tap } from '../../../test/gestures';
 import { givenEvent, givenSession } from '../../../test/logbook';
 import { openApp } from '../../../test/openApp';
 import { offlinePhone } from '../../../test/testPhone';
@@ -12,7 +13,7 @@ it('check 1: a new driver sees the empty state', async () => {
 it('leads from the empty state to a new event', async () => {
   await openApp(await offlinePhone());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add a track day' }));
+  await tap('Add a track day');
 
   expect(await screen.findByLabelText('Organiser')).toBeOnTheScreen();
 });

@@ -191,7 +191,7 @@ describe('in the car', () => {
     const phone = await offlinePhone();
     await openApp(phone, `/record?eventId=${await givenEvent(phone.database)}`);
 
-    await userEvent.press(await screen.findByRole('switch', { name: 'Hide times while driving' }));
+    await tap('Hide times while driving', 'switch');
     await tapStart();
     await screen.findByText('Out-lap');
     await drive(phone, fourLoops);

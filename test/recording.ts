@@ -7,8 +7,6 @@ import { createTestClock } from './testClock';
 import { createTestDevice } from './testDevice';
 import { offlinePhone, type TestPhone } from './testPhone';
 
-export const HOUR_MS = 3_600_000;
-
 /** A trace as a phone's receiver would report it. */
 export function phoneFixes(trace: Trace, fields: Partial<GpsFix> = {}): GpsFix[] {
   const startMs = createTestClock().now();

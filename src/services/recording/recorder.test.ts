@@ -1,10 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { driveLaps, withoutFixes } from '../../../test/driving';
 import { givenEvent } from '../../../test/logbook';
 import {
   deliver,
-  HOUR_MS,
   isGpsRunning,
   lapTimings,
   liveOn,
@@ -296,7 +296,7 @@ describe('a recording forgotten for 12 hours', () => {
   it('finalises itself while fixes still come', async () => {
     const phone = await phoneAfterThreeLaps();
 
-    phone.device.clock.advance(12 * HOUR_MS);
+    phone.device.clock.advance(12 * millisecondsInHour);
     await deliver(phone, parkedAfter(fixes.at(-1)!, { minutes: 12 * 60 }).slice(-1));
 
     expect(await sessionsIn(phone.database)).toMatchObject([{ state: 'finalised' }]);
@@ -305,7 +305,7 @@ describe('a recording forgotten for 12 hours', () => {
 
   it('is finalised when the app next opens', async () => {
     const phone = await phoneAfterThreeLaps();
-    phone.device.clock.advance(12 * HOUR_MS);
+    phone.device.clock.advance(12 * millisecondsInHour);
 
     const reopened = await phone.restart();
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
@@ -6,7 +7,6 @@ import { driveLaps, driveLoops, loopPlane, pointOnLoop } from '../../../test/dri
 import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
 import {
   deliver,
-  HOUR_MS,
   lapTimings,
   liveOn,
   phoneFixes,
@@ -70,7 +70,7 @@ describe('a disordered stream', () => {
   const each = <Value>(value: fc.Arbitrary<Value>) =>
     fc.array(value, { minLength: threeLaps.length, maxLength: threeLaps.length });
   const staleFix = fc
-    .record({ ageMs: fc.integer({ min: 6000, max: 2 * HOUR_MS }), percent: fc.nat(100) })
+    .record({ ageMs: fc.integer({ min: 6000, max: 2 * millisecondsInHour }), percent: fc.nat(100) })
     .map(({ ageMs, percent }) => ({
       ...threeLaps[0]!,
       ...pointOnLoop(percent / 100),
@@ -125,7 +125,7 @@ describe('while driving', () => {
   it('runs the lap clock from the crossing, though the phone’s clock is a day out', async () => {
     const phone = await recordingPhone();
     const { clock } = phone.device;
-    clock.set(clock.now() + 24 * HOUR_MS);
+    clock.set(clock.now() + 24 * millisecondsInHour);
 
     // The out-lap ends 86.85 s after the first fix.
     await deliver(phone, phoneFixes(driveLoops({ loops: 2 })).slice(0, 101));

@@ -7,11 +7,11 @@ import type { ByteSource } from '../../domain/byteSource';
 import { countContents } from '../../services/backup/contents';
 import { exportArchive } from '../../services/backup/exportArchive';
 import { openArchive } from '../../services/backup/openArchive';
-import { withPickedDocument } from '../../services/backup/pickedDocument';
 import { restoreArchive } from '../../services/backup/restoreArchive';
+import { withPickedDocument } from '../../services/pickedDocument';
 import { useDialogs } from '../useDialogs';
+import { useFileJob, type FileJobStatus } from '../useFileJob';
 import { useLogbookQuery } from '../useLogbookQuery';
-import { useFileJob, type FileJobStatus } from './useFileJob';
 
 interface Backup extends FileJobStatus {
   contents: UseQueryResult<ExportContents>;

@@ -5,11 +5,11 @@ import type { ByteSource } from '../../domain/byteSource';
 import type { HistoryPlan } from '../../domain/history/plan';
 import type { DateOrder, Sheet } from '../../domain/history/sheet';
 import type { JobOptions } from '../../domain/longJob';
-import { withPickedDocument } from '../../services/backup/pickedDocument';
 import { importHistory } from '../../services/history/importHistory';
 import { planHistory } from '../../services/history/planHistory';
 import { readSheet } from '../../services/history/readSheet';
-import { useFileJob, type FileJobStatus } from '../backup/useFileJob';
+import { withPickedDocument } from '../../services/pickedDocument';
+import { useFileJob, type FileJobStatus } from '../useFileJob';
 
 type Step =
   | { name: 'choose' }

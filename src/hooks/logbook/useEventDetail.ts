@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { EventDetail } from '../../domain/summaries';
-import { addNextDay } from '../../services/garage/addNextDay';
+import { addNextDay } from '../../services/logbook/addNextDay';
 import { loadEvent } from '../../services/logbook/events';
 import { useLogbookQuery } from '../useLogbookQuery';
 import { useLogbookWrite } from '../useLogbookWrite';

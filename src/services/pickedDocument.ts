@@ -1,5 +1,5 @@
-import type { Files } from '../../device/files';
-import type { ByteSource } from '../../domain/byteSource';
+import type { Files } from '../device/files';
+import type { ByteSource } from '../domain/byteSource';
 
 /** Has the driver pick a file, which is open while `work` runs. Cancelling the picker skips it. */
 export async function withPickedDocument(

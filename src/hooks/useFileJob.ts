@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useStrings } from '../../contexts/LanguageContext';
-import { ArchiveRefusal } from '../../domain/backup/archive';
-import { SheetRefusal } from '../../domain/history/sheet';
-import type { JobOptions } from '../../domain/longJob';
-import type { Strings } from '../../i18n';
-import { RecordingRunsError } from '../../services/backup/longWrite';
-import { isDiskFull } from '../../services/database/diskFull';
-import { useLongJob } from '../useLongJob';
+import { useStrings } from '../contexts/LanguageContext';
+import { ArchiveRefusal } from '../domain/backup/archive';
+import { SheetRefusal } from '../domain/history/sheet';
+import type { JobOptions } from '../domain/longJob';
+import type { Strings } from '../i18n';
+import { RecordingRunsError } from '../services/backup/longWrite';
+import { isDiskFull } from '../services/database/diskFull';
+import { useLongJob } from './useLongJob';
 
 export interface FileJobStatus {
   running: { label: string; fraction: number; onCancel(): void } | null;

@@ -3,8 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { calendarDateOf } from '../../domain/calendar';
 import type { Transaction } from '../database/database';
 import { findUndeleted, getRow, saveRows } from '../database/rows';
-import { findEventOfDay } from '../logbook/eventOfDay';
 import { saveSheet } from '../setups/sheets';
+import { findEventOfDay } from './eventOfDay';
 
 /**
  * Gives the id of the event on the day after, with the same track, car, organiser and setup.

@@ -51,6 +51,27 @@ it('suggests a new track for a file from somewhere else', async () => {
   expect(target).toMatchObject({ eventId: null, layoutId: null });
 });
 
+it('doesn’t suggest the event that it was opened from for a file from somewhere else', async () => {
+  const { database, device } = phone;
+  const eventId = await givenEvent(database);
+  device.files.willPick(logOf(withDrift(stint, { northM: 80_000 })));
+  const picked = await device.files.pickRecordings();
+
+  const { target } = await prepareImport(database, device, { picked, eventId });
+
+  expect(target).toMatchObject({ eventId: null, layoutId: null });
+});
+
+it('suggests the known track for a file without a date, not today’s event at another', async () => {
+  const layoutId = await givenLayout(phone.database);
+  const todaysLayoutId = await givenLayout(phone.database, { trackName: 'New Ring', line: null });
+  await givenEvent(phone.database, { layoutId: todaysLayoutId });
+
+  const { target } = await previewOf(phone, undatedLogOf(stint));
+
+  expect(target).toMatchObject({ eventId: null, layoutId });
+});
+
 it('tells layouts that share a line apart by their length', async () => {
   const clubId = await givenLayout(phone.database, { layoutName: 'Club' });
   const fullId = await givenLayout(phone.database, { layoutName: 'Full' });

@@ -18,7 +18,7 @@ import { listPlaces, type Place } from '../logbook/places';
 import { findSameRun, type SameRun } from './findSameRun';
 import type { TimedFile } from './lookalikes';
 import { readPicked, releasePicked } from './pickedFiles';
-import { placesNear, suggestEventId, type ImportTarget } from './target';
+import { placesNear, suggestEventId, unlessElsewhere, type ImportTarget } from './target';
 
 /** An older event is reached by giving a new one its track, date and car. */
 const EVENTS_OFFERED = 30;
@@ -91,8 +91,11 @@ async function draftOf(
   const sameRun = await findSameRun(reader, file, checkpoint);
 
   const date = file.date ?? request.today;
-  const eventIdIfNewRun = request.eventId ?? (await suggestEventId(reader, date, nearby));
-  const eventId = request.eventId ?? sameRun.rivals[0]?.eventId ?? eventIdIfNewRun;
+  const openedEventId = await unlessElsewhere(reader, file.trace, request.eventId);
+  const rivalsEventId = await unlessElsewhere(reader, file.trace, sameRun.rivals[0]?.eventId);
+  const eventIdIfNewRun =
+    openedEventId ?? (await suggestEventId(reader, { date, isGuess: file.date === null }, nearby));
+  const eventId = openedEventId ?? rivalsEventId ?? eventIdIfNewRun;
   const events = await listEventsToOffer(reader, [eventId, eventIdIfNewRun]);
   const target = {
     eventId,

@@ -1,7 +1,8 @@
-import { fitOf, type LayoutFit } from '../../domain/laps/layoutFit';
+import { fitOf, isElsewhere, type LayoutFit } from '../../domain/laps/layoutFit';
 import type { Checkpoint } from '../../domain/longJob';
 import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
+import { getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { ensureEventOfDay } from '../logbook/eventOfDay';
 import type { Place } from '../logbook/places';
@@ -40,10 +41,21 @@ export async function placesNear(
   return BEST_FIT_FIRST.flatMap((kind) => tried.filter(({ fit }) => fit.kind === kind));
 }
 
+/** The event's id, unless a trace was driven at another track, whose laps would spoil its bests. */
+export async function unlessElsewhere(
+  reader: Reader,
+  trace: Trace,
+  eventId: string | undefined,
+): Promise<string | null> {
+  if (!eventId) return null;
+  const { layoutId } = await getRow(reader, 'events', eventId);
+  return isElsewhere(trace, await getRow(reader, 'layouts', layoutId)) ? null : eventId;
+}
+
 /** That day's event at a nearby layout, or else at one that has no line to say where it is. */
 export async function suggestEventId(
   { query }: Reader,
-  date: string,
+  { date, isGuess }: { date: string; isGuess: boolean },
   nearby: readonly NearbyPlace[],
 ): Promise<string | null> {
   const events = await query
@@ -55,7 +67,10 @@ export async function suggestEventId(
   const [atTrack] = nearby.flatMap(({ place }) =>
     events.filter((event) => event.layoutId === place.id),
   );
-  return (atTrack ?? events.find((event) => event.sfLat1 === null))?.id ?? null;
+  if (atTrack) return atTrack.id;
+  // A guessed date says less of where the car was than a known track's line does.
+  if (isGuess && nearby.length > 0) return null;
+  return events.find((event) => event.sfLat1 === null)?.id ?? null;
 }
 
 /** The target's event id. The event, and its track too, is added if need be. */

@@ -85,3 +85,9 @@ export async function givenRunningSession(database: Database) {
   await database.write((tx) => saveRows(tx, 'sessions', [{ ...session, state: 'recording' }]));
   return () => database.write((tx) => saveSession(tx, session, { lapTimesMs: [90_000] }));
 }
+
+/** The sessions whose laps are in the driver's bests, statistics and hours. */
+export async function countedSessionIds({ query }: Database): Promise<string[]> {
+  const laps = await query.selectFrom('countedLaps').select('sessionId').distinct().execute();
+  return laps.map((lap) => lap.sessionId);
+}

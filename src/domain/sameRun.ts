@@ -1,5 +1,6 @@
+import { calendarDateOf, middayOf } from './calendar';
 import { distanceM } from './geo';
-import type { Session } from './rows';
+import type { Lap, Session } from './rows';
 import { evenSteps } from './traces/columns';
 import { positionAt } from './traces/measures';
 import type { Interval } from './traces/survey';
@@ -11,14 +12,20 @@ import { durationMsOf, type Trace } from './traces/trace';
 const LEAST_OVERLAP_MS = 20_000;
 /** How far a phone and a logger can differ on one lap. */
 const SAME_LAP_MS = 250;
+const SAME_CROSSING_MS = 1000;
 const SAME_PLACE_M = 30;
 const MOMENTS_COMPARED = 40;
 /** The rest allows for a spell of weak GPS. */
 export const AGREEING_SHARE = 0.8;
 const LEAST_TELLING_LAPS = 3;
+/** How often two different runs may be expected to agree as well. */
+const MOST_CHANCE = 0.005;
 
 /** Which timing counts when the logbook seems to hold a file's run already. */
 export type Counted = 'file' | 'logbook' | 'both';
+
+type Timespan = Pick<Session, 'startedAt' | 'durationMs'>;
+type PlacedLap = Pick<Lap, 'startMs' | 'timeMs'>;
 
 function shared(first: Interval, second: Interval): Interval {
   return { fromMs: Math.max(first.fromMs, second.fromMs), toMs: Math.min(first.toMs, second.toMs) };
@@ -31,9 +38,22 @@ export function intervalOf(session: Pick<Session, 'startedAt' | 'durationMs' | '
   return { fromMs, toMs: fromMs + (session.durationMs ?? 0) };
 }
 
+/** Import starts a file without a clock at midday, or the instant that another session ends. */
+export function isStartMadeUp(session: Timespan, neighbours: readonly Timespan[]): boolean {
+  const startMs = Date.parse(session.startedAt);
+  return (
+    startMs === middayOf(calendarDateOf(startMs)) ||
+    neighbours.some((other) => Date.parse(other.startedAt) + (other.durationMs ?? 1) === startMs)
+  );
+}
+
 export function overlaps(first: Interval, second: Interval): boolean {
   const { fromMs, toMs } = shared(first, second);
   return toMs - fromMs >= LEAST_OVERLAP_MS;
+}
+
+function isSameLapTime(firstMs: number, secondMs: number): boolean {
+  return Math.abs(firstMs - secondMs) <= SAME_LAP_MS;
 }
 
 export interface LapAgreement {
@@ -63,7 +83,7 @@ export function agreementOf(
     let count = 0;
     let firstIndex = 0;
     for (let i = Math.max(0, -shift); i < end && count + end - i >= leastCount; i += 1) {
-      if (Math.abs(firstMs[i]! - secondMs[i + shift]!) > SAME_LAP_MS) continue;
+      if (!isSameLapTime(firstMs[i]!, secondMs[i + shift]!)) continue;
       if (count === 0) firstIndex = i;
       count += 1;
     }
@@ -72,9 +92,41 @@ export function agreementOf(
   return { ...best, share: best.count / shorterLength };
 }
 
+/** How many laps two traces time alike, if the first starts `offsetMs` into the second. */
+export function countSameLaps(
+  first: readonly PlacedLap[],
+  second: readonly PlacedLap[],
+  offsetMs: number,
+): number {
+  const isSameLap = (lap: PlacedLap, other: PlacedLap): boolean =>
+    Math.abs(lap.startMs! + offsetMs - other.startMs!) <= SAME_CROSSING_MS &&
+    isSameLapTime(lap.timeMs, other.timeMs);
+  return first.filter((lap) => second.some((other) => isSameLap(lap, other))).length;
+}
+
+/**
+ * Whether `count` agreeing laps are more than luck. A consistent driver's laps agree in any order,
+ * so the odds of one lap agreeing come from all the other pairs. Each lap that differs cancels one
+ * that agrees.
+ */
+export function isBeyondChance(
+  firstMs: readonly number[],
+  secondMs: readonly number[],
+  count: number,
+): boolean {
+  if (count < LEAST_TELLING_LAPS) return false;
+  const alikePairs = firstMs.flatMap((ms) => secondMs.filter((other) => isSameLapTime(ms, other)));
+  // One more is supposed, since a few laps can't show that the odds are nil.
+  const lapOdds = (alikePairs.length - count + 1) / (firstMs.length * secondMs.length - count + 1);
+  const differingCount = Math.min(firstMs.length, secondMs.length) - count;
+  const placesTried = Math.abs(firstMs.length - secondMs.length) + 1;
+  return placesTried * lapOdds ** (count - differingCount) <= MOST_CHANCE;
+}
+
 /** Whether lap times alone show one run, for a timing that has no path to compare. */
-export function showsOneRun({ count, share }: LapAgreement): boolean {
-  return count >= LEAST_TELLING_LAPS && share >= AGREEING_SHARE;
+export function showsOneRun(firstMs: readonly number[], secondMs: readonly number[]): boolean {
+  const { count, share } = agreementOf(firstMs, secondMs, AGREEING_SHARE);
+  return share >= AGREEING_SHARE && isBeyondChance(firstMs, secondMs, count);
 }
 
 /** Whether two traces put the car in the same places, if the first starts `offsetMs` into the second. */

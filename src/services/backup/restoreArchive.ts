@@ -3,6 +3,8 @@ import { createProgress, type JobOptions } from '../../domain/longJob';
 import type { Rows, TableName } from '../../domain/rows';
 import type { Database, Transaction } from '../database/database';
 import { queueRows, storedVersions, storeRows } from '../database/rows';
+import { countRunsOnce } from '../importing/countOnce';
+import { recountStrandedRuns } from '../importing/sameRun';
 import { readArchivedRows, readArchivedTrace } from './archiveEntries';
 import { longWrite } from './longWrite';
 import type { Archive } from './openArchive';
@@ -49,14 +51,19 @@ export function restoreArchive(
 
   return longWrite(database, async (tx) => {
     const restored = { rows: 0, events: 0, sessions: 0, traces: 0 };
+    const sessionIds = new Set<string>();
     for (const { table, entry } of tables) {
       await readArchivedRows(file, { table, entry }, advance, async (rows) => {
         const merged = await mergeRows(tx, table, rows);
         restored.rows += merged.length;
+        if (table === 'sessions') merged.forEach(({ id }) => sessionIds.add(id));
         if (table !== 'events' && table !== 'sessions') return;
         restored[table] += merged.filter((row) => row.deletedAt === null).length;
       });
     }
+    await recountStrandedRuns(tx);
+    await countRunsOnce(tx, sessionIds);
+
     for (const { sessionId, entry } of traces) {
       const chunks = await readArchivedTrace(file, entry, advance);
       if (chunks.length === 0 || !(await isShownWithoutTrace(tx, sessionId))) continue;

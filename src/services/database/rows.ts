@@ -122,6 +122,23 @@ export async function editRow<Table extends TableName>(
   await saveRows(tx, table, [{ ...row, deletedAt: null, ...changes } as Draft<Table>]);
 }
 
+/**
+ * Changes fields that the app works out for itself. The row is stamped only just after its last
+ * version, so the driver's edit or delete on another phone still wins.
+ */
+export async function amendRow<Table extends TableName>(
+  tx: Transaction,
+  table: Table,
+  id: string,
+  changes: Partial<Rows[Table]>,
+): Promise<void> {
+  const stored = await getRow(tx, table, id);
+  const updatedAt = stored.updatedAt + 1;
+  const row = rowSchemas[table].parse({ ...stored, ...changes, updatedAt }) as Rows[Table];
+  await storeRows(tx, table, [row]);
+  await queueRows(tx, table, [row]);
+}
+
 /** What to put in `deletedAt` to delete a row now. */
 export function deletionTime(tx: Transaction): string {
   return new Date(tx.nowMs).toISOString();

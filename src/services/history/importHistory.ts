@@ -4,9 +4,9 @@ import { createCheckpoint, createProgress, type JobOptions } from '../../domain/
 import { longWrite } from '../backup/longWrite';
 import { inBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
-import { saveRows, type Draft } from '../database/rows';
+import { amendRow, saveRows, type Draft } from '../database/rows';
+import { countRunsOnce } from '../importing/countOnce';
 import { listCars } from '../logbook/cars';
-import { editDriver } from '../logbook/driver';
 import { addRowsOfDay, type HistoryRows } from './historyRows';
 import { planHistory, type DatedSheet } from './planHistory';
 
@@ -27,7 +27,8 @@ async function saveCars(tx: Transaction, plan: HistoryPlan): Promise<void> {
     .map(({ id, name }) => ({ id, ...carNamed(name) }));
   const wasGarageEmpty = (await listCars(tx)).length === 0;
   await saveRows(tx, 'cars', cars);
-  if (wasGarageEmpty && cars[0]) await editDriver(tx, { defaultCarId: cars[0].id });
+  if (wasGarageEmpty && cars[0])
+    await amendRow(tx, 'users', tx.userId, { defaultCarId: cars[0].id });
 }
 
 async function saveDays(tx: Transaction, plan: HistoryPlan, options: JobOptions): Promise<void> {
@@ -48,6 +49,7 @@ async function saveDays(tx: Transaction, plan: HistoryPlan, options: JobOptions)
       await advance(batch.length);
     }
   }
+  await countRunsOnce(tx, new Set(rows.sessions.map(({ id }) => id)));
 }
 
 /** Adds the sheet's new laps, all or none. It plans afresh, as a sync may follow the preview. */

@@ -6,7 +6,9 @@ import type { Session } from '../../domain/rows';
 import {
   AGREEING_SHARE,
   agreementOf,
+  countSameLaps,
   haveSamePath,
+  isBeyondChance,
   showsOneRun,
   type LapAgreement,
 } from '../../domain/sameRun';
@@ -30,7 +32,7 @@ export interface TimedFile {
 }
 
 type Candidate = Pick<Session, 'id' | 'durationMs'> & { date: string; lapTimes: string };
-type Suspect = Candidate & { agreement: LapAgreement; isAsLong: boolean };
+type Suspect = Candidate & { lapTimesMs: number[]; agreement: LapAgreement; isAsLong: boolean };
 
 /** A session that holds the same driving as a file. */
 export interface Lookalike {
@@ -51,6 +53,10 @@ function listCandidates({ query }: Reader): Promise<Candidate[]> {
     .execute();
 }
 
+function lapTimesMsOf({ laps }: TimedFile): number[] {
+  return laps.map((lap) => lap.timeMs);
+}
+
 function mayBeOn(eventDate: string, fileDate: string | null): boolean {
   return (
     fileDate === null || Math.abs(Date.parse(eventDate) - Date.parse(fileDate)) <= millisecondsInDay
@@ -60,31 +66,43 @@ function mayBeOn(eventDate: string, fileDate: string | null): boolean {
 /** The likeliest sessions first, going by lap times and length. */
 async function listSuspects(
   reader: Reader,
-  { trace, laps, date }: TimedFile,
+  file: TimedFile,
   checkpoint: Checkpoint,
 ): Promise<Suspect[]> {
-  const durationMs = Math.round(durationMsOf(trace));
-  const lapTimesMs = laps.map((lap) => lap.timeMs);
+  const durationMs = Math.round(durationMsOf(file.trace));
+  const fileTimesMs = lapTimesMsOf(file);
   const suspects: Suspect[] = [];
   for (const candidate of await listCandidates(reader)) {
     await checkpoint(1);
-    const isNearDate = mayBeOn(candidate.date, date);
-    const leastShare = isNearDate ? SUSPECT_SHARE : AGREEING_SHARE;
-    const agreement = agreementOf(lapTimesMs, JSON.parse(candidate.lapTimes), leastShare);
+    const leastShare = mayBeOn(candidate.date, file.date) ? SUSPECT_SHARE : AGREEING_SHARE;
+    const lapTimesMs: number[] = JSON.parse(candidate.lapTimes);
+    const agreement = agreementOf(fileTimesMs, lapTimesMs, leastShare);
     const isAsLong = candidate.durationMs === durationMs;
-    const isLikely = showsOneRun(agreement) || (isNearDate && agreement.share >= SUSPECT_SHARE);
-    if (isAsLong || isLikely) suspects.push({ ...candidate, agreement, isAsLong });
+    const isLikely = agreement.share >= leastShare;
+    if (isAsLong || isLikely) suspects.push({ ...candidate, lapTimesMs, agreement, isAsLong });
   }
   return suspects.sort(
     (a, b) => Number(b.isAsLong) - Number(a.isAsLong) || b.agreement.count - a.agreement.count,
   );
 }
 
-async function offsetMsOf(reader: Reader, file: TimedFile, suspect: Suspect): Promise<number> {
+/** How far into the suspect the file starts. Null if too few laps agree when it is put there. */
+async function offsetMsOf(
+  reader: Reader,
+  file: TimedFile,
+  suspect: Suspect,
+): Promise<number | null> {
   if (suspect.isAsLong) return 0;
   const { firstIndex, secondIndex } = suspect.agreement;
   const laps = timedLapsOf(await listLaps(reader, suspect.id));
-  return (laps[secondIndex]?.startMs ?? 0) - file.laps[firstIndex]!.startMs;
+  const offsetMs = (laps[secondIndex]?.startMs ?? 0) - file.laps[firstIndex]!.startMs;
+  const count = countSameLaps(file.laps, laps, offsetMs);
+  return isBeyondChance(lapTimesMsOf(file), suspect.lapTimesMs, count) ? offsetMs : null;
+}
+
+function agreesWithoutPath(file: TimedFile, suspect: Suspect): boolean {
+  if (suspect.isAsLong) return suspect.agreement.share >= AGREEING_SHARE;
+  return suspect.date === file.date && showsOneRun(lapTimesMsOf(file), suspect.lapTimesMs);
 }
 
 async function confirm(
@@ -94,12 +112,10 @@ async function confirm(
 ): Promise<Lookalike | null> {
   const sessionId = suspect.id;
   const trace = await loadTrace(reader, sessionId);
-  if (!trace) {
-    const isPlausible = suspect.isAsLong || suspect.date === file.date;
-    return isPlausible && showsOneRun(suspect.agreement) ? { sessionId, offsetMs: null } : null;
-  }
+  if (!trace) return agreesWithoutPath(file, suspect) ? { sessionId, offsetMs: null } : null;
   const offsetMs = await offsetMsOf(reader, file, suspect);
-  return haveSamePath(file.trace, trace, offsetMs) ? { sessionId, offsetMs } : null;
+  if (offsetMs === null || !haveSamePath(file.trace, trace, offsetMs)) return null;
+  return { sessionId, offsetMs };
 }
 
 /** Looks at the driving alone, since a file's clock can be missing or in an unknown time zone. */

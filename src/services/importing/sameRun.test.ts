@@ -1,10 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { CIRCUITS } from '../../../dev/simulation/circuits';
+import { simulateStint } from '../../../dev/simulation/stint';
 import { driveLaps, fixesOf, traceOf } from '../../../test/driving';
 import { DRIVEN_AT_MS, importFiles, logOf, previewOf, undatedLogOf } from '../../../test/importing';
-import { givenEvent, givenSession } from '../../../test/logbook';
+import { countedSessionIds, givenEvent, givenSession } from '../../../test/logbook';
 import { offlinePhone, type TestPhone } from '../../../test/testPhone';
 import type { ByteSource } from '../../domain/byteSource';
+import { middayOf } from '../../domain/calendar';
 import { deleteSession } from '../logbook/deleting';
 import { findSameRunOn } from './findSameRun';
 import { countThisTiming } from './sameRun';
@@ -31,8 +34,7 @@ async function rivalsOf(file: ByteSource) {
 }
 
 async function countedIds() {
-  const laps = await phone.database.query.selectFrom('countedLaps').select('sessionId').execute();
-  return new Set(laps.map((lap) => lap.sessionId));
+  return new Set(await countedSessionIds(phone.database));
 }
 
 describe('a run that the logbook already holds', () => {
@@ -92,6 +94,21 @@ describe('a run that the logbook already holds', () => {
     const later = driveLaps([95, 92, 90.5, 93, 90, 90, 92, 91]);
 
     expect(await rivalsOf(logOf(later, DRIVEN_AT_MS + millisecondsInHour))).toEqual([]);
+  });
+
+  it('is not seen in another run by a consistent driver', async () => {
+    const stint = (seed: number) =>
+      simulateStint({ circuit: CIRCUITS[0], laps: 17, rateHz: 1, seed }).trace;
+    for (const seed of [0, 1, 2, 3])
+      await importFiles(phone, [undatedLogOf(stint(seed))], { counted: 'both' });
+
+    expect(await rivalsOf(undatedLogOf(stint(9)))).toEqual([]);
+  });
+
+  it('is not seen in the midday start that a file without a date was given', async () => {
+    await importFiles(phone, [undatedLogOf(driveLaps([85, 86, 87]))]);
+
+    expect(await rivalsOf(logOf(run, middayOf('2027-05-15') + 60_000))).toEqual([]);
   });
 });
 
@@ -167,4 +184,27 @@ describe('a file that spans two live sessions', () => {
 
     expect(await countedIds()).toEqual(new Set(liveIds));
   });
+});
+
+it('counts two typed runs again when the file that held both is deleted', async () => {
+  const typedIds = [
+    await givenSession(phone.database, eventId, LAP_SECONDS.slice(0, 4)),
+    await givenSession(phone.database, eventId, LAP_SECONDS.slice(4)),
+  ];
+  const fileId = await importFiles(phone, [logOf(run)], { counted: 'file' });
+
+  await phone.database.write((tx) => deleteSession(tx, fileId));
+
+  expect(await countedIds()).toEqual(new Set(typedIds));
+});
+
+it('counts a file that gave way to a recording, once that ends without a position', async () => {
+  await phone.services.recorder.start({ kind: 'event', eventId });
+  const fileId = await importFiles(phone, [logOf(run, phone.device.clock.now())], {
+    counted: 'logbook',
+  });
+
+  await phone.services.recorder.stop();
+
+  expect(await countedIds()).toEqual(new Set([fileId]));
 });

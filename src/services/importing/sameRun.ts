@@ -1,10 +1,18 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { timedLapsOf } from '../../domain/laps/lap';
 import type { Session } from '../../domain/rows';
-import { intervalOf, overlaps } from '../../domain/sameRun';
+import {
+  AGREEING_SHARE,
+  agreementOf,
+  intervalOf,
+  isStartMadeUp,
+  overlaps,
+} from '../../domain/sameRun';
 import type { Interval } from '../../domain/traces/survey';
 import type { Transaction } from '../database/database';
-import { editRow, getRow } from '../database/rows';
+import { amendRow, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
+import { listLaps } from '../logbook/laps';
 
 /** Longer than any session, with room for a start that was stored with a zone offset. */
 const SEARCH_MARGIN_MS = 2 * millisecondsInDay;
@@ -19,7 +27,11 @@ export async function listCountedDuring({ query }: Reader, interval: Interval): 
     .where('supersededBy', 'is', null)
     .orderBy('startedAt')
     .execute();
-  return sessions.filter((session) => overlaps(intervalOf(session), interval));
+  return sessions.filter(
+    (session) =>
+      overlaps(intervalOf(session), interval) &&
+      (session.source === 'live' || !isStartMadeUp(session, sessions)),
+  );
 }
 
 function listSupersededBy({ query }: Reader, sessionId: string): Promise<Session[]> {
@@ -28,6 +40,7 @@ function listSupersededBy({ query }: Reader, sessionId: string): Promise<Session
     .selectAll()
     .where('supersededBy', '=', sessionId)
     .orderBy('rateHz', 'desc')
+    .orderBy('id')
     .execute();
 }
 
@@ -35,14 +48,28 @@ function listSupersededBy({ query }: Reader, sessionId: string): Promise<Session
 export async function supersede(tx: Transaction, sessionId: string, byId: string): Promise<void> {
   const others = await listSupersededBy(tx, sessionId);
   for (const id of [sessionId, ...others.map((other) => other.id)]) {
-    await editRow(tx, 'sessions', id, { supersededBy: byId });
+    await amendRow(tx, 'sessions', id, { supersededBy: byId });
   }
 }
 
-/** One file can hold a whole day, and so stand in for several sessions. */
-function areSeparateParts(first: Session, second: Session, whole: Session): boolean {
-  const isPart = (part: Session): boolean => overlaps(intervalOf(part), intervalOf(whole));
-  return isPart(first) && isPart(second) && !overlaps(intervalOf(first), intervalOf(second));
+/** Without the out-lap. */
+export async function listLapTimesMs(reader: Reader, sessionId: string): Promise<number[]> {
+  return timedLapsOf(await listLaps(reader, sessionId)).map((lap) => lap.timeMs);
+}
+
+/** One timing can hold a whole day, so those that it stood in for may be of several runs. */
+async function findTimingOfSameRun(
+  reader: Reader,
+  session: Session,
+  others: readonly Session[],
+): Promise<Session | null> {
+  const lapTimesMs = await listLapTimesMs(reader, session.id);
+  for (const other of others) {
+    const otherTimesMs = await listLapTimesMs(reader, other.id);
+    const { share } = agreementOf(lapTimesMs, otherTimesMs, AGREEING_SHARE);
+    if (share >= AGREEING_SHARE || overlaps(intervalOf(session), intervalOf(other))) return other;
+  }
+  return null;
 }
 
 /** When a timing stops counting, lets one timing count of each run that it stood in for. */
@@ -55,9 +82,9 @@ export async function handOverRuns(
   const waiting = await listSupersededBy(tx, outgoing.id);
   const heirs: Session[] = [];
   for (const session of waiting.sort((a, b) => isFavourite(b) - isFavourite(a))) {
-    const heir = heirs.find((other) => !areSeparateParts(other, session, outgoing));
+    const heir = await findTimingOfSameRun(tx, session, heirs);
     if (!heir) heirs.push(session);
-    await editRow(tx, 'sessions', session.id, { supersededBy: heir?.id ?? null });
+    await amendRow(tx, 'sessions', session.id, { supersededBy: heir?.id ?? null });
   }
 }
 
@@ -67,9 +94,48 @@ export async function countThisTiming(tx: Transaction, sessionId: string): Promi
   if (session.supersededBy === null) return;
   const outgoing = await getRow(tx, 'sessions', session.supersededBy);
   await handOverRuns(tx, outgoing, sessionId);
-  // Editing a session that another phone has deleted would bring it back.
-  if (outgoing.deletedAt === null) await supersede(tx, outgoing.id, sessionId);
+  await supersede(tx, outgoing.id, sessionId);
   for (const other of await listCountedDuring(tx, intervalOf(session))) {
     if (other.id !== sessionId) await supersede(tx, other.id, sessionId);
+  }
+}
+
+/** The sessions that give way to one that doesn't count itself. */
+function listStranded({ query }: Reader): Promise<{ id: string }[]> {
+  return query
+    .selectFrom('shownSessions as stranded')
+    .innerJoin('sessions as target', 'target.id', 'stranded.supersededBy')
+    .select('stranded.id')
+    .where('stranded.supersededBy', 'is not', null)
+    .where((where) =>
+      where.or([
+        where('target.deletedAt', 'is not', null),
+        where('target.supersededBy', 'is not', null),
+      ]),
+    )
+    .orderBy('stranded.rateHz', 'desc')
+    .orderBy('stranded.id')
+    .execute();
+}
+
+async function passOverTarget(tx: Transaction, sessionId: string): Promise<void> {
+  const { supersededBy } = await getRow(tx, 'sessions', sessionId);
+  if (supersededBy === null) return;
+  const target = await getRow(tx, 'sessions', supersededBy);
+  if (target.deletedAt !== null) return handOverRuns(tx, target);
+  if (target.supersededBy === null) return;
+  const nextId = target.supersededBy === sessionId ? null : target.supersededBy;
+  await amendRow(tx, 'sessions', sessionId, { supersededBy: nextId });
+}
+
+/**
+ * Two phones' choices can add up to a run that nothing counts: its timing gives way to a deleted
+ * one, or two give way to each other. Every phone mends that in the same way.
+ */
+export async function recountStrandedRuns(tx: Transaction): Promise<void> {
+  let stranded = await listStranded(tx);
+  while (stranded.length > 0) {
+    for (const { id } of stranded) await passOverTarget(tx, id);
+    stranded = await listStranded(tx);
   }
 }

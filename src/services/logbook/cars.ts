@@ -1,8 +1,8 @@
 import type { Car } from '../../domain/rows';
 import type { Transaction } from '../database/database';
-import { saveRows, type Draft } from '../database/rows';
+import { amendRow, saveRows, type Draft } from '../database/rows';
 import type { Reader } from '../database/schema';
-import { editDriver, loadDriver } from './driver';
+import { loadDriver } from './driver';
 
 export type GarageCar = Car & { isDefault: boolean };
 
@@ -23,6 +23,6 @@ export async function addCar(tx: Transaction, car: Omit<Draft<'cars'>, 'id'>): P
   const id = tx.newId();
   const hasDefault = (await listCars(tx)).some((other) => other.isDefault);
   await saveRows(tx, 'cars', [{ ...car, id }]);
-  if (!hasDefault) await editDriver(tx, { defaultCarId: id });
+  if (!hasDefault) await amendRow(tx, 'users', tx.userId, { defaultCarId: id });
   return id;
 }

@@ -7,7 +7,7 @@ import type { TimingLine } from '../../domain/timingLine';
 import { rateHzOf } from '../../domain/traces/measures';
 import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
-import { editRow, getRow, saveRows, type Draft } from '../database/rows';
+import { amendRow, getRow, saveRows, type Draft } from '../database/rows';
 import { listLaps, replaceLaps, typedLaps } from './laps';
 import { storeTrace } from './traces';
 
@@ -85,5 +85,5 @@ async function rememberLength(
 ): Promise<void> {
   if (lengthM === null) return;
   if (layout.lengthM && Math.abs(lengthM / layout.lengthM - 1) < RELEARN_LENGTH_SHARE) return;
-  await editRow(tx, 'layouts', layout.id, { lengthM });
+  await amendRow(tx, 'layouts', layout.id, { lengthM });
 }

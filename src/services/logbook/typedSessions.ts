@@ -3,6 +3,7 @@ import type { Session } from '../../domain/rows';
 import type { Transaction } from '../database/database';
 import { findUndeleted, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
+import { countRunsOnce } from '../importing/countOnce';
 import { listLaps, setLapValid } from './laps';
 import { saveSession } from './sessions';
 
@@ -39,6 +40,7 @@ export async function addTypedSession(
   const startedAt = new Date(await nextStartMs(tx, eventId)).toISOString();
   const session = { ...details, id: tx.newId(), eventId, source: 'manual' as const, startedAt };
   await saveSession(tx, session, { lapTimesMs });
+  await countRunsOnce(tx, new Set([session.id]));
 }
 
 /** A time that the driver had marked invalid stays so, wherever it now comes in the list. */

@@ -4,8 +4,9 @@ import type { Layout } from '../../domain/rows';
 import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
-import { deletionTime, editRow, findRow, getRow, saveRows } from '../database/rows';
+import { amendRow, deletionTime, editRow, findRow, getRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
+import { recountStrandedRuns } from '../importing/sameRun';
 import { deleteTrack } from '../logbook/deleting';
 import { ensureEventOfDay } from '../logbook/eventOfDay';
 import { addPlace } from '../logbook/places';
@@ -122,6 +123,7 @@ export async function discardSession(
   memo: Memo,
 ): Promise<void> {
   await editRow(tx, 'sessions', sessionId, { state: 'failed', deletedAt: deletionTime(tx) });
+  await recountStrandedRuns(tx);
   await deleteAddedTrack(tx, memo);
 }
 
@@ -138,7 +140,7 @@ export async function finaliseSession(
   const layout = await layoutOfEvent(tx, session.eventId);
   const line = lineOf(layout) ?? provisionalLine;
   const isLineProvisional = line !== null && line === provisionalLine;
-  if (isLineProvisional) await editRow(tx, 'layouts', layout.id, lineColumns(line));
+  if (isLineProvisional) await amendRow(tx, 'layouts', layout.id, lineColumns(line));
   await saveSession(tx, session, { trace, line });
   return { sessionId, isLineProvisional };
 }

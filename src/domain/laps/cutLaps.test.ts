@@ -91,6 +91,17 @@ describe('timing', () => {
     expect(cut(traceOf(parked))).toEqual([]);
   });
 
+  it('makes no lap of a spin that takes the car back over the line', () => {
+    const spin: Waypoint[] = [
+      [-100, 0],
+      [30, 0],
+      [-30, 5],
+      [100, 0],
+    ];
+
+    expect(lapSeconds(driveRoute(spin, { speedMps: 4 }))).toEqual([]);
+  });
+
   it('times any simulated stint to 0.02 s', () => {
     const stints = fc.record({
       circuit: fc.constantFrom(...CIRCUITS),
@@ -257,6 +268,13 @@ describe('judging', () => {
     const trace = withStop(driveLoops({ loops: 3 }), { atMs: 100_000, seconds });
 
     expect(reasons(trace)).toEqual(['outLap', reason, null]);
+  });
+
+  it('marks a lap from which the clock lost three seconds of driving', () => {
+    const fixes = fixesOf(withoutFixes(driveLoops({ loops: 3 }), 100_000, 104_000));
+    const setBack = fixes.map((fix) => (fix.tMs > 100_000 ? { ...fix, tMs: fix.tMs - 3000 } : fix));
+
+    expect(reasons(traceOf(setBack))).toEqual(['outLap', 'gpsGap', null]);
   });
 
   it('marks a short cut', () => {

@@ -2,12 +2,14 @@ import type { TimingLine } from '../timingLine';
 import { surveyOf } from '../traces/survey';
 import type { Trace } from '../traces/trace';
 import { crossingsAmong } from './crossings';
-import { judgeLaps, type MeasuredLap, measureLap, measureLaps } from './judgeLaps';
+import { judgeLaps, measureLap, measureLaps } from './judgeLaps';
 import type { CutLap } from './lap';
+import { onOwnRoad } from './ownRoad';
 import { findPasses } from './passes';
 import { squareLine } from './squareLine';
 
-const LONGEST_PAUSE_M = 150;
+/** Less than this between two crossings is a spin, or the pause between two outings of a file. */
+const SHORTEST_LAP_M = 150;
 
 export interface CutOptions {
   /** The layout's length, as learnt from earlier sessions. */
@@ -16,21 +18,16 @@ export interface CutOptions {
   isImported: boolean;
 }
 
-/** A file cut at the line has a crossing on each side of the pause between two outings. */
-function isPause(lap: MeasuredLap): boolean {
-  return lap.hasGap && lap.distanceM < LONGEST_PAUSE_M;
-}
-
 /** The out-lap and every lap from line to line. What follows the last crossing is not a lap. */
 export function cutLaps(trace: Trace, line: TimingLine, options: CutOptions): CutLap[] {
   const beam = squareLine(trace, line);
   if (!beam) return [];
-  const passes = findPasses(trace, beam, options.isImported);
-  if (passes.length === 0) return [];
-
+  const passes = onOwnRoad(findPasses(trace, beam, options.isImported), trace);
   const survey = surveyOf(trace);
   const crossingsMs = crossingsAmong(passes, beam, survey, options.lengthM);
-  const driven = measureLaps(survey, crossingsMs).filter((lap) => !isPause(lap));
+  if (crossingsMs.length === 0) return [];
+
+  const driven = measureLaps(survey, crossingsMs).filter((lap) => lap.distanceM >= SHORTEST_LAP_M);
   const timed = judgeLaps(driven, options.lengthM);
 
   const { timeMs, distanceM } = measureLap(survey, 0, crossingsMs[0]!);

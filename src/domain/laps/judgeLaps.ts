@@ -10,6 +10,7 @@ const TOO_SLOW_FACTOR = 3;
 export interface MeasuredLap extends LapSpan {
   distanceM: number;
   hasGap: boolean;
+  hasLeap: boolean;
   hasStop: boolean;
 }
 
@@ -20,6 +21,7 @@ export function measureLap(survey: Survey, fromMs: number, toMs: number): Measur
     timeMs: Math.round(toMs - fromMs),
     distanceM: survey.odometerM(toMs) - survey.odometerM(fromMs),
     hasGap: survey.gaps.some(isInLap),
+    hasLeap: survey.leaps.some(isInLap),
     hasStop: survey.stops.some(isInLap),
   };
 }
@@ -64,6 +66,7 @@ export function judgeLaps(laps: readonly MeasuredLap[], lengthM: number | null):
     if (lap.hasGap) return 'gpsGap';
     if (lap.hasStop) return 'stop';
     if (usualM !== null && !isUsualDistance(lap.distanceM, usualM)) return 'distance';
+    if (lap.hasLeap) return 'gpsGap';
     if (lap.timeMs > TOO_SLOW_FACTOR * medianMs) return 'tooSlow';
     return null;
   }

@@ -15,6 +15,7 @@ const ROUNDING_M = 0.001;
 /** A moment when the car went through the line, or past its end. */
 export interface Pass {
   tMs: number;
+  speedMps: number;
   offCentreM: number;
   isAlongBeam: boolean;
 }
@@ -51,7 +52,12 @@ function passesBetweenFixes({ tMs, lat, lon, speedMps }: Trace, beam: Beam): Pas
     if (speedMps[i - 1]! < STOPPED_MPS && speedMps[i]! < STOPPED_MPS) continue;
     const place = i - pastM(i) / (pastM(i) - pastM(i - 1));
     const { asideM } = locate(beam, { lat: readAt(lat, place), lon: readAt(lon, place) });
-    passes.push({ tMs: readAt(tMs, place), offCentreM: asideM, isAlongBeam: isPast });
+    passes.push({
+      tMs: readAt(tMs, place),
+      speedMps: speedMps[i]!,
+      offCentreM: asideM,
+      isAlongBeam: isPast,
+    });
   }
   return passes;
 }
@@ -65,7 +71,7 @@ function passesAtEdges(trace: Trace, beam: Beam): Pass[] {
     const isOnLine = Math.abs(pastM) <= CUT_AT_LINE.withinM;
     if (!isOnLine || speedMps[edge]! < CUT_AT_LINE.leastSpeedMps) return [];
     const isAlongBeam = (inner.pastM - pastM) * inward > 0;
-    return [{ tMs: tMs[edge]!, offCentreM: asideM, isAlongBeam }];
+    return [{ tMs: tMs[edge]!, speedMps: speedMps[edge]!, offCentreM: asideM, isAlongBeam }];
   };
   const besideGaps = surveyOf(trace).gaps.flatMap((gap) => {
     const before = indexAtOrBefore(tMs, gap.fromMs);

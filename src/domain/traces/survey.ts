@@ -9,6 +9,8 @@ export const STOPPED_MPS = 1;
 const SHORTEST_STOP_MS = 5000;
 /** Measured in shorter steps, a receiver's shake would count as distance. */
 const ODOMETER_STEP_MS = 500;
+/** Weak GPS jumps by less. A car that gets this much further than its speed allows has lost time. */
+const LEAP_M = 60;
 
 export interface Interval {
   fromMs: number;
@@ -18,6 +20,8 @@ export interface Interval {
 /** What is true of a trace wherever its start/finish line lies. */
 export interface Survey {
   gaps: Interval[];
+  /** Where driving is missing though the clock shows no gap, as when it was set back. */
+  leaps: Interval[];
   stops: Interval[];
   /** The distance driven by a time. */
   odometerM(tMs: number): number;
@@ -76,6 +80,23 @@ function readOdometerM({ lat, lon }: Trace, marks: readonly number[]): number[] 
   });
 }
 
+function findLeaps(
+  { tMs, speedMps }: Trace,
+  marks: readonly number[],
+  readingsM: readonly number[],
+): Interval[] {
+  const leaps: Interval[] = [];
+  for (let i = 1; i < marks.length; i += 1) {
+    const from = marks[i - 1]!;
+    const to = marks[i]!;
+    const drivenM = (Math.max(speedMps[from]!, speedMps[to]!) * (tMs[to]! - tMs[from]!)) / 1000;
+    if (readingsM[i]! - readingsM[i - 1]! > drivenM + LEAP_M) {
+      leaps.push({ fromMs: tMs[from]!, toMs: tMs[to]! });
+    }
+  }
+  return leaps;
+}
+
 // A trace never changes, and is cut many times while its line is dragged or searched for.
 const surveys = new WeakMap<Trace, Survey>();
 
@@ -87,6 +108,7 @@ export function surveyOf(trace: Trace): Survey {
   const readingsM = readOdometerM(trace, marks);
   const survey: Survey = {
     gaps: findGaps(trace, marks),
+    leaps: findLeaps(trace, marks, readingsM),
     stops: findStops(trace, marks),
     odometerM: (tMs) => readAt(readingsM, placeOf(timesMs, tMs)),
     timeAtMs: (odometerM) => readAt(timesMs, placeOf(readingsM, odometerM)),

@@ -1,5 +1,13 @@
 import { expect, it } from 'vitest';
-import { driveLoops, LOOP_LENGTH_M, withDrift, withoutFixes } from '../../../test/driving';
+import {
+  driveLoops,
+  fixesOf,
+  LOOP_LENGTH_M,
+  traceOf,
+  withDrift,
+  withoutFixes,
+} from '../../../test/driving';
+import { planeAround } from '../geo';
 import { gForcesOf } from './gForces';
 
 const G_MPS2 = 9.80665;
@@ -29,6 +37,15 @@ it('shows no swerve where the position jumps', () => {
   const trace = withDrift(driveLoops({ loops: 1 }), { northM: 15, fromMs: 42_000 });
 
   expect(Math.max(...gForcesOf(trace).gLat)).toBeCloseTo(LOOP_G, 2);
+});
+
+it('steadies the cornering of a phone whose position zigzags', () => {
+  const zigzag = fixesOf(driveLoops({ loops: 1 })).map((fix, second) => {
+    const offM = second % 2 ? 8 : -8;
+    return { ...fix, ...planeAround(fix).toGeo(offM, offM) };
+  });
+
+  expect(gForcesOf(traceOf(zigzag)).gLat[44]).toBeCloseTo(LOOP_G, 1);
 });
 
 it('works nothing out across a GPS gap', () => {

@@ -11,6 +11,13 @@ import type { Recording } from '../recording';
 const START_NAME = /^start(\W*finish)?$/i;
 const ENDING_LENGTH = 1024;
 
+/** Carries on past broken markup, without the cost of an `Error` for each garbled byte. */
+class ForgivingParser extends SaxesParser {
+  override fail(): this {
+    return this;
+  }
+}
+
 export async function readGpx(file: ByteSource, checkpoint: Checkpoint): Promise<Recording> {
   const builder = new TraceBuilder();
   let gate: TimingLine | null = null;
@@ -39,7 +46,7 @@ export async function readGpx(file: ByteSource, checkpoint: Checkpoint): Promise
 function pointParser(
   onPoint: (kind: 'trkpt' | 'wpt', point: GeoPoint, children: Map<string, string>) => void,
 ): SaxesParser {
-  const parser = new SaxesParser();
+  const parser = new ForgivingParser();
   const children = new Map<string, string>();
   let text = '';
   parser.on('opentag', ({ attributes }) => {
@@ -55,8 +62,6 @@ function pointParser(
       onPoint(localName, point, children);
     } else if (!children.has(localName)) children.set(localName, text.trim());
   });
-  // With a handler, saxes carries on past broken markup. The point that it spoils is counted.
-  parser.on('error', () => {});
   return parser;
 }
 

@@ -10,6 +10,8 @@ const KIND_OF_REASON = {
   needsExport: 'unsupported',
   damagedVideo: 'unsupported',
   notOneRecording: 'unsupported',
+  digitsLost: 'unsupported',
+  unclearTimes: 'unsupported',
   trimmedClip: 'noGps',
   videoWithoutTelemetry: 'noGps',
   cameraWithoutGps: 'noGps',

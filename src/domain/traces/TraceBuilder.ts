@@ -20,6 +20,8 @@ export interface BuiltTrace {
 export class TraceBuilder {
   /** How many fixes had a usable position, whatever their time. */
   positionsOffered = 0;
+  /** How many of those had a time that was unreadable, or that stepped back. */
+  mistimedFixes = 0;
   private readonly growing = new GrowingTrace();
   private damagedFixes = 0;
   private kept: RawFix | null = null;
@@ -36,9 +38,11 @@ export class TraceBuilder {
     if (isOnEarth) this.positionsOffered += 1;
     if (timeMs === waiting?.timeMs) return;
     if (!isOnEarth || !(timeMs > -Infinity && timeMs < Infinity)) {
+      if (isOnEarth) this.mistimedFixes += 1;
       this.damagedFixes += 1;
       return;
     }
+    if (waiting && timeMs < waiting.timeMs) this.mistimedFixes += 1;
     if (kept && timeMs <= kept.timeMs) return this.addEarlier(fix);
     this.waiting = fix;
     if (!waiting) return;

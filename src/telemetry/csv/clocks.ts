@@ -6,7 +6,9 @@ import type { CsvTable } from './csvTable';
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)?$/;
 const UNTIDY_ISO_INSTANT = /^\s*\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-]\d\d:\d\d)?\s*$/;
 const HHMMSS = /^\s*([01]\d|2[0-3])[0-5]\d[0-5]\d([.,]\d+)?\s*$/;
-const HOURS_MINUTES_SECONDS = /(\d\d?):(\d\d):(\d\d(?:[.,]\d+)?)\s*([ap]m)?/i;
+/** A spreadsheet drops the zero from `085830.2`. */
+const HMMSS = /^\s*\d[0-5]\d[0-5]\d([.,]\d+)?\s*$/;
+const HOURS_MINUTES_SECONDS = /(\d\d?):(\d\d):(\d\d(?:[.,]\d+|:\d{3})?)\s*([ap]m)?/i;
 const MINUTES_SECONDS = /^\s*(\d+):(\d\d[.,]\d+)\s*$/;
 /** Unix time has had ten digits of seconds since 2001. */
 const UNIX_SECONDS_FROM = 1e9;
@@ -31,7 +33,7 @@ export function clockOf(column: Column, table: CsvTable): Clock {
   return numericClock(column, table, cells);
 }
 
-function mostMatch(cells: readonly string[], pattern: RegExp): boolean {
+export function mostMatch(cells: readonly string[], pattern: RegExp): boolean {
   return cells.filter((cell) => pattern.test(cell)).length > cells.length / 2;
 }
 
@@ -53,12 +55,19 @@ function numericClock(column: Column, { readNumber, writer }: CsvTable, cells: s
   const hasLargeSteps = steps.length > 0 && median(steps) >= MILLISECOND_STEPS_FROM;
   if (column.unit === 'ms' || (hasLargeSteps && !isInSeconds)) return scaled('start', 1);
 
-  // GPS time counts the seconds of the week, which can look like HHMMSS.
-  const looksPacked = mostMatch(cells, HHMMSS) && !isInSeconds && column.name !== 'gpstime';
-  if (looksPacked || (writer.packsTime && column.name === 'time')) {
+  if (
+    (!isInSeconds && looksPacked(column, cells)) ||
+    (writer.packsTime && column.name === 'time')
+  ) {
     return wrapping('midnight', DAY_MS, (cell) => unpackTimeMs(readNumber(cell)));
   }
   return scaled('start', 1000);
+}
+
+function looksPacked({ name }: Column, cells: readonly string[]): boolean {
+  // GPS time counts the seconds of the week, which can look like HHMMSS.
+  if (name === 'gpstime') return false;
+  return mostMatch(cells, HHMMSS) || (name.includes('utc') && mostMatch(cells, HMMSS));
 }
 
 export function risingSteps(values: readonly number[]): number[] {
@@ -89,5 +98,5 @@ function readMinutesMs(cell: string): number {
 }
 
 function toMs(minutes: string | undefined, seconds: string | undefined): number {
-  return Math.round((Number(minutes) * 60 + Number(seconds?.replace(',', '.'))) * 1000);
+  return Math.round((Number(minutes) * 60 + Number(seconds?.replace(/[,:]/, '.'))) * 1000);
 }

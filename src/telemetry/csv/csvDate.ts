@@ -3,7 +3,7 @@ import { median } from 'simple-statistics';
 import { clockOf } from './clocks';
 import type { Column } from './columns';
 import { preambleValues, type CsvTable } from './csvTable';
-import type { CsvTime } from './csvTime';
+import { ticksInSample, type CsvTime } from './csvTime';
 
 const DAY_FIRST = ['d/M/yyyy', 'd/M/yy'];
 const MONTH_FIRST = ['M/d/yyyy', 'M/d/yy'];
@@ -53,7 +53,8 @@ function zeroByEpochColumn(table: CsvTable, elapsedColumn: Column): number {
   const elapsed = clockOf(elapsedColumn, table);
   for (const column of table.columnsFor('time')) {
     const clock = clockOf(column, table);
-    if (clock.countsFrom !== 'epoch') continue;
+    // Rounded to 1.77E+09, Unix time stands still, and is weeks out.
+    if (clock.countsFrom !== 'epoch' || ticksInSample(column, table) === 0) continue;
     const zerosMs = table.sample
       .map(
         (row) =>

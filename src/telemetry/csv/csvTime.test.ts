@@ -18,6 +18,12 @@ describe("an unknown logger's time column", () => {
     ['labelled milliseconds', 'time_ms', ({ tMs }) => tMs],
     ['unlabelled milliseconds', 'time', ({ tMs }) => tMs],
     ['hours, minutes and seconds in one number', 'time', (fix) => packedTime(fix)],
+    ['the same without its leading zero', 'UTC', (fix) => Number(packedTime(fix))],
+    [
+      'a colon before the milliseconds',
+      'Time',
+      (fix) => isoTime(fix).slice(11, -1).replace('.', ':'),
+    ],
     ['a date and time', 'Date/Time', (fix) => isoTime(fix).replace('T', ' ')],
     [
       'a time of day across midnight',
@@ -29,6 +35,16 @@ describe("an unknown logger's time column", () => {
     const csv = csvFile([[label, cell], ...POSITION]);
 
     expect(lapTimesMs(await importText(csv))).toEqual(LAP_TIMES_MS);
+  });
+
+  it('may start again with each lap, in minutes and seconds', async () => {
+    const lap: CsvColumn = ['Lap', ({ tMs }) => Math.floor(tMs / 60_000)];
+    const time: CsvColumn = [
+      'Time',
+      ({ tMs }) => new Date(tMs % 60_000).toISOString().slice(14, -1),
+    ];
+
+    expect(lapTimesMs(await importText(csvFile([lap, time, ...POSITION])))).toEqual(LAP_TIMES_MS);
   });
 
   it('gives way to elapsed time when a spreadsheet has rounded Unix time', async () => {
@@ -81,6 +97,12 @@ describe("a CSV's start", () => {
 
   it('is unknown when the date could be either of two days', async () => {
     const csv = csvFile([TIME, ...POSITION], { above: ['Date,06/05/2026'] });
+
+    expect((await importText(csv)).startedAtMs).toBeNull();
+  });
+
+  it('is unknown when a spreadsheet has shortened Unix time to 1.78E+09', async () => {
+    const csv = csvFile([['UTC Time', () => '1.78E+09'], TIME, ...POSITION]);
 
     expect((await importText(csv)).startedAtMs).toBeNull();
   });

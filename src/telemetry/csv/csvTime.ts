@@ -24,7 +24,7 @@ export function chooseTime(table: CsvTable): CsvTime {
   return { ...clockOf(column, table), column };
 }
 
-function ticksInSample(column: Column, table: CsvTable): number {
+export function ticksInSample(column: Column, table: CsvTable): number {
   const { readMs } = clockOf(column, table);
   return risingSteps(table.sample.map((row) => readMs(row[column.index] ?? ''))).length;
 }

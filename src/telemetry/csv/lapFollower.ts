@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../logs/timeOfDay';
 import type { CsvTable } from './csvTable';
 
 /** A clock that restarts reads less than this on a lap's first row. */
@@ -9,6 +10,12 @@ interface LapFollower {
   sessionMs(clockMs: number, lapCell: string | undefined): number;
 }
 
+/** A clock written `1:58.4` has by now been taken to run on into the next hour or day. */
+function hasRestarted(lastClockMs: number, clockMs: number): boolean {
+  const hasLeapt = clockMs < lastClockMs || clockMs > lastClockMs + HOUR_MS / 2;
+  return hasLeapt && clockMs % HOUR_MS < JUST_STARTED_MS;
+}
+
 /** Follows the lap column. An empty cell leaves the lap as it was. */
 export function createLapFollower({ readNumber, writer }: CsvTable): LapFollower {
   const lapStartsMs: number[] = [];
@@ -16,8 +23,7 @@ export function createLapFollower({ readNumber, writer }: CsvTable): LapFollower
   let [lap, lastClockMs, stepMs, earlierLapsMs] = [NaN, NaN, 0, 0];
 
   function startLap(clockMs: number): void {
-    const hasRestarted = clockMs < JUST_STARTED_MS && clockMs < lastClockMs;
-    if (hasRestarted) earlierLapsMs += lastClockMs + stepMs - clockMs;
+    if (hasRestarted(lastClockMs, clockMs)) earlierLapsMs += lastClockMs + stepMs - clockMs;
     if (writer.startsOnLine || !Number.isNaN(lastClockMs))
       lapStartsMs.push(earlierLapsMs + clockMs);
   }

@@ -7,6 +7,7 @@ import { buildOrRefuse, loggerRecording } from '../logs/loggerRecording';
 import { readRows } from '../logs/readText';
 import { correctSpeedUnit, MPS_PER, statedMpsPerUnit } from '../logs/speedUnits';
 import type { Recording } from '../recording';
+import { refuseAlteredCells, refuseMisreadClock, refuseRoundedPositions } from './csvChecks';
 import { clockZeroMs } from './csvDate';
 import { createCsvRows } from './csvRows';
 import { parseCsvTable, preambleValues, type CsvTable } from './csvTable';
@@ -22,6 +23,7 @@ export async function readCsv(
   const table = parseCsvTable(head);
   await checkpoint(0);
   const time = chooseTime(table);
+  refuseAlteredCells(table, time);
   const zeroMs = clockZeroMs(table, time, file.name);
   const [speedColumn] = table.columnsFor('speed');
   const statedUnit = speedColumn
@@ -41,6 +43,8 @@ export async function readCsv(
   const { isCutOff } = await readRows(file, checkpoint, rows);
   const built = buildOrRefuse(builder);
   if (statedUnit === null) await correctSpeedUnit(built.trace, checkpoint);
+  refuseRoundedPositions(built.trace);
+  refuseMisreadClock(built.trace, builder);
 
   return loggerRecording(built, {
     format: 'csv',

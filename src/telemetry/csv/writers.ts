@@ -30,6 +30,7 @@ export const COMMON_NAMES: ChannelNames = {
     'elapsed',
     'sessiontime',
     'seconds',
+    'millis',
   ],
   date: ['utcdate', 'date', 'gpsdate'],
   lat: ['latitude', 'gpslatitude', 'lat', 'gpslat'],
@@ -56,7 +57,7 @@ export interface CsvWriter {
   isDayFirst?: true;
   /** Its last beacon is the end of the recording, not a crossing. */
   endsWithBeacon?: true;
-  /** It leaves the out-lap out, so the first row begins a lap. */
+  /** It has no out-lap, and begins each lap with a row on the line, timed to a hundredth. */
   startsOnLine?: true;
 }
 

@@ -16,6 +16,10 @@ const causes: Record<RefusalReason, string> = {
   damagedVideo:
     'The video is damaged, often by a power cut or a copy that stopped. Copy it from the card again, or play it in the camera or car, which may repair it.',
   notOneRecording: 'These files aren’t chapters of one GoPro recording. Import them one at a time.',
+  digitsLost:
+    'This log’s positions or times were rounded or altered, usually by a spreadsheet, so its lap times would be wrong. Import the file as your logger wrote it.',
+  unclearTimes:
+    'This log’s times run backwards, start again or don’t match its speeds, so its lap times would be wrong. Export one session, unsorted, with time in seconds.',
   trimmedClip:
     'This GoPro clip was trimmed or exported, which removes its GPS data. Import the original file from the camera’s card.',
   videoWithoutTelemetry:

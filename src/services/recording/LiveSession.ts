@@ -2,6 +2,7 @@ import type { Clock } from '../../device/Device';
 import type { GpsFix } from '../../device/recording';
 import type { LiveRecording, PromptKind } from '../../domain/liveRecording';
 import type { Database } from '../database/database';
+import { ClockWatch } from './ClockWatch';
 import { listVisitedPlaces, nearestLayoutId } from './destination';
 import { readFixes, readMemo } from './journal';
 import { JournalWriter } from './JournalWriter';
@@ -22,6 +23,7 @@ const TRACK_SEARCH_WAIT_MS = 30_000;
 /** One running recording. All of it can be rebuilt from its driver's database. */
 export class LiveSession {
   readonly reception: Reception;
+  private readonly clockWatch: ClockWatch;
   private readonly timer = new LapTimer();
   private nextTrackSearchMs = 0;
 
@@ -44,10 +46,12 @@ export class LiveSession {
     private readonly journal: JournalWriter,
   ) {
     this.reception = new Reception(clock);
+    this.clockWatch = new ClockWatch(clock);
   }
 
-  async add(fixes: readonly GpsFix[]): Promise<void> {
+  async add(delivered: readonly GpsFix[]): Promise<void> {
     const { timer, reception } = this;
+    const fixes = await this.onOneClock(delivered);
     await this.journal.append(fixes);
     const before = timer.latest;
     timer.add(fixes);
@@ -113,6 +117,13 @@ export class LiveSession {
       prompt: this.openPrompts()[0]?.kind ?? null,
       saveProblem: this.journal.problem,
     };
+  }
+
+  private async onOneClock(fixes: readonly GpsFix[]): Promise<GpsFix[]> {
+    const extraMs = this.clockWatch.extraShiftMs(fixes);
+    const clockShiftMs = this.journal.memo.clockShiftMs + extraMs;
+    if (extraMs > 0) await this.journal.remember({ clockShiftMs });
+    return fixes.map((fix) => ({ ...fix, timestampMs: fix.timestampMs + clockShiftMs }));
   }
 
   /** Either clock can jump, so while fixes come, both must agree that the time has passed. */

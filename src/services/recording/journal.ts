@@ -15,6 +15,8 @@ export interface Memo {
   /** The driver didn't choose that track, so the car may yet turn out to be at a known one. */
   isTrackGuessed: boolean;
   provisionalLine: TimingLine | null;
+  /** Added to each fix's timestamp, to make up for changes to the phone's clock. */
+  clockShiftMs: number;
   notifiedPromptIds: string[];
   answeredPromptIds: string[];
 }
@@ -23,6 +25,7 @@ export const BLANK_MEMO: Memo = {
   addedTrackId: null,
   isTrackGuessed: false,
   provisionalLine: null,
+  clockShiftMs: 0,
   notifiedPromptIds: [],
   answeredPromptIds: [],
 };

@@ -1,4 +1,4 @@
-import { HEADINGS, VAGUE_HEADINGS, type Field } from './headings';
+import { HEADINGS, UNDRIVEN, VAGUE_HEADINGS, type Field } from './headings';
 import { plainText } from './plainText';
 import { REQUIRED_FIELDS, type RequiredField } from './sheet';
 
@@ -32,7 +32,9 @@ export function createColumnFinder(): (cells: readonly string[]) => Columns {
 
   return (cells) => {
     const columns: Columns = {};
-    let unclaimed = cells.flatMap((cell, index) => (cell ? { index, keys: keysOf(cell) } : []));
+    let unclaimed = cells.flatMap((cell, index) =>
+      cell && !UNDRIVEN.test(cell) ? { index, keys: keysOf(cell) } : [],
+    );
 
     function claim(field: Field, matches: (key: string) => boolean): void {
       const heading = field in columns ? null : unclaimed.find(({ keys }) => keys.some(matches));

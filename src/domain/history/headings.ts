@@ -50,3 +50,7 @@ export const VAGUE_HEADINGS: Partial<Record<Field, string>> = {
   layout: `course, Kurs, コース`,
   start: `time, Zeit`,
 };
+
+/** Words that label a time which nobody drove, as in "Theoretical best lap". */
+export const UNDRIVEN =
+  /\b(th[eé]ori|theoret|te[oó]ric|optim|id[eé]al|target|goal|ziel|predict|average|avg|durchschnitt|moyen|total)|理論|目標|平均|合計/i;

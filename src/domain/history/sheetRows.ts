@@ -8,7 +8,7 @@ import {
 } from './cellValues';
 import type { Columns } from './columns';
 import { unescapeFormulas } from './formulas';
-import { HEADINGS, type Field } from './headings';
+import { HEADINGS, UNDRIVEN, type Field } from './headings';
 import type { SheetDate, SheetLap, UnreadableRow } from './sheet';
 import { readMinuteOfDay, readSheetDate } from './sheetDate';
 
@@ -82,11 +82,15 @@ export function createRowReader(
     return dates.get(text) ?? null;
   }
 
+  function isSummary(cells: string[]): boolean {
+    return cells.some((cell, at) => at !== columns.notes && UNDRIVEN.test(cell));
+  }
+
   function fieldsOf(cells: string[]): Fields {
     const fields = { ...NO_FIELDS };
     for (const [field, at] of placesOfFields) fields[field] = unescapeFormulas(cells[at] ?? '');
     // Merged cells, and many drivers, give the date and track only on a day's first row.
-    if (!fields.date && !fields.track) {
+    if (!fields.date && !fields.track && !isSummary(cells)) {
       for (const field of FIELDS_OF_DAY) fields[field] ||= above[field];
     }
     return fields;

@@ -11,6 +11,7 @@ it.each([
   '12,1:58.432',
   '12,118.432',
   '12. 1:58.432',
+  '12 1m 58.432s',
   '12) 1:58.432',
   'Lap 12: 1:58.432',
   '#12 1:58.432*',
@@ -40,4 +41,20 @@ it('takes no lap from a summary line', () => {
 
 it('does not guess between a lap time and a running total', () => {
   expect(kindsOf('3 58.432 2:55.123')).toEqual(['severalTimes']);
+});
+
+it.each([
+  '12',
+  'Lap 12',
+  '12\tPIT\t45.2',
+  '12\t10:31:00\tOUT',
+  '13.05.2024',
+  '2024-05-13 10:30',
+  '911 GT3 992',
+])('takes no lap from "%s" in a column of laps', (line) => {
+  expect(kindsOf(`1:58.432\n${line}`)).toEqual(['lap', 'noTime']);
+});
+
+it('takes a whole number as seconds when nothing else was typed', () => {
+  expect(lapTimesOf(readLapSheet('118'))).toEqual([118_000]);
 });

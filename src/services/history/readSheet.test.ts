@@ -33,6 +33,18 @@ describe('columns', () => {
     expect(laps).toMatchObject([{ timeMs: 118_400, minuteOfDay: 14 * 60 + 30 }]);
   });
 
+  it('takes no lap from a column of times that nobody drove', async () => {
+    const { laps } = await read('Date,Track,Theoretical best lap,Time', '2024-05-03,Spa,1:55,1:58');
+
+    expect(laps).toMatchObject([{ timeMs: 118_000 }]);
+  });
+
+  it('takes no lap from a summary row under a day’s laps', async () => {
+    const { laps } = await read('Date,Track,Lap,Time', '2024-05-03,Spa,1,1:58', ',,Ideal,1:55');
+
+    expect(laps).toMatchObject([{ timeMs: 118_000 }]);
+  });
+
   it('names a car by its make and model', async () => {
     const { laps } = await read('Date,Track,Time,Make,Model', '2024-05-03,Spa,1:58,Mazda,MX-5');
 

@@ -14,6 +14,11 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Ends once every screen has the logbook's latest data. It joins reads that are under way. */
+export function refreshScreens(queries: QueryClient): Promise<void> {
+  return queries.invalidateQueries({ queryKey: [LOGBOOK_KEY] }, { cancelRefetch: false });
+}
+
 interface LogbookProviderProps {
   database: Database;
   children: ReactNode;
@@ -27,7 +32,7 @@ export function LogbookProvider({ database, children }: LogbookProviderProps): R
       database.onWrite(async () => {
         // Without the cancel, a first read that began before the write would be kept.
         await queries.cancelQueries({ queryKey: [LOGBOOK_KEY] });
-        await queries.invalidateQueries({ queryKey: [LOGBOOK_KEY] });
+        await refreshScreens(queries);
       }),
     [database, queries],
   );

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useRef } from 'react';
 import type { z } from 'zod';
+import { refreshScreens } from '../../contexts/LogbookProvider';
 import type { Transaction } from '../../services/database/database';
 import { useLogbookWrite } from '../useLogbookWrite';
 import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
@@ -30,6 +32,7 @@ export function useEditor<Typed extends FieldValues, Values, Result>({
 }: EditorOptions<Typed, Values, Result>): Editor<Typed, Values> {
   const router = useRouter();
   const write = useLogbookWrite();
+  const queries = useQueryClient();
   const form = useForm<Typed, unknown, Values>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,
@@ -44,6 +47,8 @@ export function useEditor<Typed extends FieldValues, Values, Result>({
     const saved = await write((tx) => save(tx, values));
     hasBegunSaving.current = saved !== null;
     if (!saved) return;
+    // Otherwise the screen behind would show its old data for a moment.
+    await refreshScreens(queries);
     guard.allowLeaving();
     if (afterSave) afterSave(saved.result);
     else router.back();

@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useTheme } from '../../contexts/ThemeContext';
-import { SIDEWAYS, TAP_SLOP } from '../ui';
+import { TAP_SLOP, WITHIN_SLOP } from '../ui';
 import { moveCursor, useRestingShare, type Cursor, type CursorHolder } from './cursor';
 import { AXIS_WIDTH } from './LapPlot';
 
@@ -36,7 +36,8 @@ export function Scrubber({ cursor, label, describe, children }: ScrubberProps): 
   };
   const drag = usePanGesture({
     testID: label,
-    ...SIDEWAYS,
+    activeOffsetX: WITHIN_SLOP,
+    failOffsetY: WITHIN_SLOP,
     onActivate: ({ x }) => moveTo(x, 'finger'),
     onUpdate: ({ x }) => moveTo(x, 'finger'),
     onDeactivate: () => heldBy.set('nobody'),

@@ -6,7 +6,7 @@ import {
   type ComposedGesture,
 } from 'react-native-gesture-handler';
 import type { GeoPoint } from '../../domain/geo';
-import { SIDEWAYS } from '../ui';
+import { WITHIN_SLOP } from '../ui';
 import {
   cameraHolding,
   cameraShowing,
@@ -53,7 +53,8 @@ export function useViewport(
     runOnJS: true,
     enabled: mayRoam || moved !== null,
     maxPointers: 1,
-    ...SIDEWAYS,
+    activeOffsetX: WITHIN_SLOP,
+    failOffsetY: WITHIN_SLOP,
     onActivate: (finger) => gripAt(finger),
     onUpdate: (finger) => hold(grip.current.place, finger, grip.current.metresPerPoint),
   });

@@ -9,7 +9,7 @@ import {
 import { useStrings } from '../../contexts/LanguageContext';
 import type { ShownEvent } from '../../domain/progressFilters';
 import { nearestPoint, type PlotPoint, type ProgressPlot } from '../../domain/progressPlot';
-import { SIDEWAYS, TAP_SLOP } from '../ui';
+import { TAP_SLOP, WITHIN_SLOP } from '../ui';
 import { MARGIN, PlotDrawing } from './PlotDrawing';
 
 const PLOT_HEIGHT = 170;
@@ -31,7 +31,8 @@ export function TouchPlot({ plot, chosen, onChoose }: TouchPlotProps): ReactElem
   }
   const drag = usePanGesture({
     runOnJS: true,
-    ...SIDEWAYS,
+    activeOffsetX: WITHIN_SLOP,
+    failOffsetY: WITHIN_SLOP,
     onUpdate: ({ x }) => chooseNear({ x: x - MARGIN.left }),
   });
   const tap = useTapGesture({

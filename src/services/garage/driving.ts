@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { min, sum } from 'simple-statistics';
-import { middayOf, utcDateOf } from '../../domain/calendar';
+import { utcDateOf } from '../../domain/calendar';
 import type { Consumable, Session } from '../../domain/rows';
+import { isStartMadeUp } from '../../domain/sameRun';
 import type { Driving, Run } from '../../domain/wear/driving';
 import { measurementOf } from '../../domain/wear/partTimes';
 import type { Reader } from '../database/schema';
@@ -29,11 +30,8 @@ function daysToSplit(parts: readonly Consumable[]): Set<number> {
 type SessionTotal = Pick<Session, 'source' | 'state' | 'startedAt' | 'durationMs' | 'updatedAt'> &
   Pick<Run, 'date' | 'drivenMs'>;
 
-/** Import starts a file without a clock at midday, or the instant after another session. */
-function hasTrueStart(session: SessionTotal, endsMs: ReadonlySet<number>): boolean {
-  const startMs = Date.parse(session.startedAt);
-  const isMadeUp =
-    session.source === 'manual' || startMs === middayOf(session.date) || endsMs.has(startMs);
+function hasTrueStart(session: SessionTotal, neighbours: readonly SessionTotal[]): boolean {
+  const isMadeUp = session.source === 'manual' || isStartMadeUp(session, neighbours);
   const daysIntoEvent = dayNumberOf(session.startedAt) - dayNumberOf(session.date);
   return !isMadeUp && EVENT_SPAN_DAYS.includes(daysIntoEvent);
 }
@@ -43,11 +41,11 @@ function clockOf({ startedAt, durationMs }: SessionTotal): NonNullable<Run['cloc
   return { startMs, endMs: startMs + (durationMs ?? Infinity) };
 }
 
-function runOf(session: SessionTotal, endsMs: ReadonlySet<number>): Run {
+function runOf(session: SessionTotal, neighbours: readonly SessionTotal[]): Run {
   return {
     date: session.date,
     drivenMs: session.drivenMs,
-    clock: hasTrueStart(session, endsMs) ? clockOf(session) : undefined,
+    clock: hasTrueStart(session, neighbours) ? clockOf(session) : undefined,
     savedMs: session.state === 'finalised' ? session.updatedAt : undefined,
   };
 }
@@ -63,10 +61,7 @@ async function listSessionRuns({ query }: Reader, eventIds: string[]): Promise<R
     .where('countedLaps.eventId', 'in', eventIds)
     .groupBy(['countedLaps.eventId', 'sessionId'])
     .execute();
-  const endsMs = new Set(
-    sessions.map(({ startedAt, durationMs }) => Date.parse(startedAt) + (durationMs ?? 1)),
-  );
-  return sessions.map((session) => runOf(session, endsMs));
+  return sessions.map((session) => runOf(session, sessions));
 }
 
 /** The car's events since the first of these parts was worked on. */

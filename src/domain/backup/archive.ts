@@ -19,10 +19,20 @@ export const ARCHIVE_PATHS = {
 /** The part of a manifest that every version keeps. */
 export const anyManifest = z.object({ version: z.int().positive() });
 
+/** Where a video file lay in its session's trace: enough to know the file again. */
+const videoChapter = z.object({
+  sessionId: id,
+  position: z.int().nonnegative(),
+  name: z.string(),
+  startMs: z.number(),
+  durationMs: z.number(),
+});
+
 export const manifestSchema = anyManifest.extend({
   exportedAt: instant,
   /** The sessions that have a trace in the archive. */
   traces: z.array(id).max(ARCHIVE_LIMITS.traces),
+  videos: z.array(videoChapter).default([]),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -47,6 +47,7 @@ export async function exportArchive(
     version: ARCHIVE_VERSION,
     exportedAt: new Date(clock.now()).toISOString(),
     traces: snapshot.traces.map((trace) => trace.sessionId),
+    videos: snapshot.videos,
   };
 
   const name = `stintbook-${calendarDateOf(clock.now())}.zip`;

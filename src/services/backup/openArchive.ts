@@ -8,18 +8,19 @@ import {
   type Manifest,
 } from '../../domain/backup/archive';
 import type { ByteSource } from '../../domain/byteSource';
+import { groupBy } from '../../domain/groupBy';
 import { TABLE_NAMES, type TableName } from '../../domain/rows';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
 import { readEntry, unlessDamaged } from './zipReader';
 
-const LARGEST_MANIFEST_BYTES = 4 * 1024 * 1024;
+const LARGEST_MANIFEST_BYTES = 16 * 1024 * 1024;
 
 /** An archive of a version that this release reads, with none of its entries missing. */
 export interface Archive {
   file: ByteSource;
   exportedAt: string;
   tables: { table: TableName; entry: ZipEntry }[];
-  traces: { sessionId: string; entry: ZipEntry }[];
+  traces: { sessionId: string; entry: ZipEntry; videos: Manifest['videos'] }[];
 }
 
 async function readManifest(file: ByteSource, entry: ZipEntry): Promise<Manifest> {
@@ -50,11 +51,16 @@ export async function openArchive(file: ByteSource): Promise<Archive> {
     return entry;
   }
 
-  const { exportedAt, traces } = await readManifest(file, entryAt(ARCHIVE_PATHS.manifest));
+  const { exportedAt, traces, videos } = await readManifest(file, entryAt(ARCHIVE_PATHS.manifest));
+  const videosBySession = groupBy(videos, (video) => video.sessionId);
   return {
     file,
     exportedAt,
     tables: TABLE_NAMES.map((table) => ({ table, entry: entryAt(ARCHIVE_PATHS.rows(table)) })),
-    traces: traces.map((id) => ({ sessionId: id, entry: entryAt(ARCHIVE_PATHS.trace(id)) })),
+    traces: traces.map((id) => ({
+      sessionId: id,
+      entry: entryAt(ARCHIVE_PATHS.trace(id)),
+      videos: videosBySession.get(id) ?? [],
+    })),
   };
 }

@@ -64,12 +64,14 @@ export function restoreArchive(
     await recountStrandedRuns(tx);
     await countRunsOnce(tx, sessionIds);
 
-    for (const { sessionId, entry } of traces) {
+    for (const { sessionId, entry, videos } of traces) {
       const chunks = await readArchivedTrace(file, entry, advance);
       if (chunks.length === 0 || !(await isShownWithoutTrace(tx, sessionId))) continue;
       for (const [position, data] of chunks.entries()) {
         await tx.query.insertInto('traceChunks').values({ sessionId, position, data }).execute();
       }
+      for (const video of videos)
+        await tx.query.insertInto('sessionVideos').values(video).execute();
       restored.traces += 1;
     }
     return restored;

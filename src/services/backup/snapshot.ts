@@ -1,3 +1,4 @@
+import type { Manifest } from '../../domain/backup/archive';
 import { TABLE_NAMES, type Rows, type TableName } from '../../domain/rows';
 import type { Reader } from '../database/schema';
 
@@ -10,6 +11,7 @@ export interface Snapshot {
   /** Deleted rows too: a restore needs them as parents, and to know what must stay deleted. */
   rows: AllRows;
   traces: { sessionId: string; byteCount: number }[];
+  videos: Manifest['videos'];
 }
 
 async function readTable(query: Reader['query'], table: TableName): Promise<unknown[]> {
@@ -48,6 +50,10 @@ export function takeSnapshot(database: Reader): Promise<Snapshot> {
       .select(({ fn }) => ['sessionId', fn.sum<number>(fn('length', ['data'])).as('byteCount')])
       .groupBy('sessionId')
       .execute();
-    return { rows: withoutRunningRecording(rows as AllRows), traces };
+    const videos = await query
+      .selectFrom('sessionVideos')
+      .select(['sessionId', 'position', 'name', 'startMs', 'durationMs'])
+      .execute();
+    return { rows: withoutRunningRecording(rows as AllRows), traces, videos };
   });
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDatabase, useServices } from '../../contexts/ServicesContext';
-import { clearUnusedVideos } from '../../services/importing/keptVideos';
+import { spareVideosDuringReview } from '../../services/importing/keptVideos';
 import { releasePicked } from '../../services/importing/pickedFiles';
 import { prepareImport, type ImportDraft } from '../../services/importing/prepareImport';
 import { useLongJob } from '../useLongJob';
@@ -28,9 +28,10 @@ export function useImportDraft(eventId?: string): ImportDrafting {
 
   useEffect(() => {
     if (!draft) return;
+    const endReview = spareVideosDuringReview(database, device.videos);
     return () => {
       void releasePicked(device.files, draft.picked);
-      void clearUnusedVideos(database, device.videos);
+      void endReview();
     };
   }, [database, device, draft]);
 

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { archiveOf, restore } from '../../../test/archives';
 import { fileOf } from '../../../test/byteSources';
 import { driveLaps } from '../../../test/driving';
 import { importFiles } from '../../../test/importing';
@@ -7,7 +8,12 @@ import { goProChapters } from '../../../test/video/goPro';
 import type { ByteSource } from '../../domain/byteSource';
 import { deleteSession } from '../logbook/deleting';
 import { listLaps } from '../logbook/laps';
-import { clearUnusedVideos, listChapters, removeVideo } from './keptVideos';
+import {
+  clearUnusedVideos,
+  listChapters,
+  removeVideo,
+  spareVideosDuringReview,
+} from './keptVideos';
 import { relinkVideo } from './relinkVideo';
 
 function filmed(lapSeconds: number[]) {
@@ -71,6 +77,25 @@ it('frees the video of a deleted session and no other', async () => {
   expect(await copiesLeft()).toBe(1);
 });
 
+describe('the copy that a failed Confirm leaves', () => {
+  let endReview: () => Promise<void>;
+
+  beforeEach(async () => {
+    endReview = spareVideosDuringReview(phone.database, phone.device.videos);
+    await phone.device.videos.keep({ uri: 'picked', name: first.name }, phone.database.userId);
+  });
+
+  it('stays for another try', async () => {
+    expect(await copiesLeft()).toBe(1);
+  });
+
+  it('is freed once the driver gives up', async () => {
+    await endReview();
+
+    expect(phone.device.videos.kept.size).toBe(0);
+  });
+});
+
 describe('relinking', () => {
   let id: string;
 
@@ -86,6 +111,16 @@ describe('relinking', () => {
 
   it('takes the same chapters again', async () => {
     expect(await relink(second, first)).toBe('relinked');
+    expect(await statesOf(id)).toEqual(['playable', 'playable']);
+  });
+
+  it('works on a new phone, after a restore', async () => {
+    const archive = await archiveOf(phone.database);
+    phone = await offlinePhone();
+    await restore(phone.database, archive);
+
+    await relink(first, second);
+
     expect(await statesOf(id)).toEqual(['playable', 'playable']);
   });
 

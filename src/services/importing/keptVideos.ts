@@ -57,8 +57,11 @@ export async function removeVideo({ query }: Transaction, sessionId: string): Pr
     .execute();
 }
 
+const underReview = new WeakSet<Database>();
+
 /** Deletes the app's copy of each video that no session uses. After a failure, the next call does. */
 export async function clearUnusedVideos(database: Database, videos: Videos): Promise<void> {
+  if (underReview.has(database)) return;
   // Holding the connection keeps out an import that has kept its video but not yet committed.
   await database.query
     .connection()
@@ -68,4 +71,16 @@ export async function clearUnusedVideos(database: Database, videos: Videos): Pro
       await videos.keepOnly(addresses, database.userId);
     })
     .catch(console.warn);
+}
+
+/**
+ * A failed Confirm can leave its video kept and unused, and the next try needs that copy. So
+ * nothing is cleared until the function that this gives is called.
+ */
+export function spareVideosDuringReview(database: Database, videos: Videos): () => Promise<void> {
+  underReview.add(database);
+  return () => {
+    underReview.delete(database);
+    return clearUnusedVideos(database, videos);
+  };
 }

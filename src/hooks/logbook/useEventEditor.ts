@@ -5,11 +5,11 @@ import { useStrings } from '../../contexts/LanguageContext';
 import type { TrackEvent } from '../../domain/rows';
 import type { EventSummary } from '../../domain/summaries';
 import type { Strings } from '../../i18n';
-import { saveRows } from '../../services/database/rows';
 import { listCars, type GarageCar } from '../../services/logbook/cars';
 import { deleteEvent } from '../../services/logbook/deleting';
 import { loadEvent } from '../../services/logbook/events';
 import { listPlaces, type Place } from '../../services/logbook/places';
+import { saveEvent } from '../../services/timing/retime';
 import { notesText, optionalName } from '../forms/fields';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { useDeleteAndLeave } from '../useDeleteAndLeave';
@@ -72,7 +72,7 @@ export function useEventEditor({
     initial: { ...(event ?? newEvent), organiser: event?.organiser ?? '' },
     async save(tx, values) {
       const id = event?.id ?? tx.newId();
-      await saveRows(tx, 'events', [{ ...values, id }]);
+      await saveEvent(tx, { ...values, id });
       return id;
     },
     afterSave: (id) => (event ? router.back() : router.replace(`/event/${id}`)),

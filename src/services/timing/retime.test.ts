@@ -8,7 +8,7 @@ import { lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Database } from '../database/database';
 import { getRow } from '../database/rows';
 import { listLaps, setLapValid } from '../logbook/laps';
-import { moveLayoutLine } from './retime';
+import { moveLayoutLine, saveEvent } from './retime';
 
 let database: Database;
 let layoutId: string;
@@ -74,4 +74,14 @@ it('keeps the old line when the driver cancels', async () => {
   );
 
   expect(lineOf(await getRow(database, 'layouts', layoutId))).toEqual(startFinish);
+});
+
+it('times an event’s sessions on the line of the layout that it is moved to', async () => {
+  const otherLayoutId = await givenLayout(database, { line: lineAt(0.5) });
+
+  await database.write((tx) =>
+    saveEvent(tx, { id: eventId, date: '2027-05-15', layoutId: otherLayoutId }),
+  );
+
+  expect(await secondsOf(sessionId)).toEqual([100, 90, 90]);
 });

@@ -3,8 +3,9 @@ import { timedLapsOf } from '../../domain/laps/lap';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
 import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
-import { editRow, getRow } from '../database/rows';
+import { editRow, getRow, saveRows, type Draft } from '../database/rows';
 import type { Reader } from '../database/schema';
+import { loadEvent } from '../logbook/events';
 import { timeSession } from '../logbook/sessions';
 import { loadTrace } from '../logbook/traces';
 
@@ -22,30 +23,22 @@ export async function listTracedSessions({ query }: Reader, layoutId: string): P
   return sessions.map((session) => session.id);
 }
 
-/**
- * Times a layout's sessions again on its stored line, and gives how many. A session that would be
- * left without laps, such as one from another track, keeps those that it has.
- */
-export async function retimeLayout(
+/** A session that would be left without laps, such as one from another track, keeps those it has. */
+async function retime(
   tx: Transaction,
-  layoutId: string,
+  sessionIds: readonly string[],
+  line: TimingLine,
   options?: JobOptions,
-): Promise<number> {
-  const line = lineOf(await getRow(tx, 'layouts', layoutId));
-  if (!line) return 0;
+): Promise<void> {
   const checkpoint = createCheckpoint(options);
-  const sessionIds = await listTracedSessions(tx, layoutId);
-  let timedCount = 0;
   for (const [index, sessionId] of sessionIds.entries()) {
     await checkpoint(index / sessionIds.length);
+    const trace = await loadTrace(tx, sessionId);
+    if (!trace) continue;
     const { source } = await getRow(tx, 'sessions', sessionId);
-    const trace = (await loadTrace(tx, sessionId))!;
     const laps = cutLaps(trace, line, { lengthM: null, isImported: source !== 'live' });
-    if (timedLapsOf(laps).length === 0) continue;
-    await timeSession(tx, sessionId, { trace, line });
-    timedCount += 1;
+    if (timedLapsOf(laps).length > 0) await timeSession(tx, sessionId, { trace, line });
   }
-  return timedCount;
 }
 
 /** Gives a layout a new line, and times its sessions on it. */
@@ -56,5 +49,16 @@ export async function moveLayoutLine(
   options?: JobOptions,
 ): Promise<void> {
   await editRow(tx, 'layouts', layoutId, lineColumns(line));
-  await retimeLayout(tx, layoutId, options);
+  await retime(tx, await listTracedSessions(tx, layoutId), line, options);
+}
+
+/** Saves an event. Moved to another layout, its sessions are timed on that layout's line. */
+export async function saveEvent(tx: Transaction, event: Draft<'events'>): Promise<void> {
+  const before = await loadEvent(tx, event.id);
+  await saveRows(tx, 'events', [event]);
+  if (!before || before.layoutId === event.layoutId) return;
+
+  const line = lineOf(await getRow(tx, 'layouts', event.layoutId));
+  const sessionIds = before.sessions.map(({ id }) => id);
+  if (line) await retime(tx, sessionIds, line);
 }

@@ -46,11 +46,16 @@ export function useLeaving(): Leaving {
       if (isConfirmed) await account.deleteAccount();
     },
     onError(error) {
-      if (isServerError(error, 'signedOut')) {
-        return alert(strings.nothingDeleted, strings.deleteNeedsSignIn);
-      }
-      if (error instanceof ServerError) {
+      if (isServerError(error, 'offline')) {
         return alert(strings.nothingDeleted, strings.deleteNeedsServer);
+      }
+      // Once a request has gone out, it may be only the answer that was lost.
+      if (error instanceof ServerError) {
+        const isSignedOut = error.problem === 'signedOut';
+        return alert(
+          strings.deleteUnconfirmed,
+          isSignedOut ? strings.deleteNeedsSignIn : strings.deleteUnanswered,
+        );
       }
       alert(strings.deleteUnfinished, strings.deleteUnfinishedMessage);
     },

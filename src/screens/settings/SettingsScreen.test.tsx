@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { tap } from '../../../test/gestures';
 import { givenLayout, givenRunningSession } from '../../../test/logbook';
 import { openApp } from '../../../test/openApp';
-import { phoneOn } from '../../../test/syncedPhones';
+import { deadLink, linkTo, phoneOn } from '../../../test/syncedPhones';
 import { offlinePhone } from '../../../test/testPhone';
 import { createTestApp } from '../../../test/testServer';
 import { loadDriver } from '../../services/logbook/driver';
@@ -77,4 +77,16 @@ it('says that nothing was deleted when there is no signal', async () => {
   await tap('Delete account and data');
 
   expect(phone.device.dialogs.alerts).toMatchObject([{ title: 'Nothing was deleted' }]);
+});
+
+it('doesn’t say that nothing was deleted when only the answer is lost', async () => {
+  const server = createTestApp();
+  const phone = await phoneOn(server);
+  await openApp(phone, '/settings');
+  phone.network.link = (request) => linkTo(server)(request).then(() => deadLink(request));
+
+  await tap('Delete account and data');
+
+  const { alerts } = phone.device.dialogs;
+  await waitFor(() => expect(alerts).toMatchObject([{ title: 'Deletion not confirmed' }]));
 });

@@ -43,6 +43,9 @@ export const account = {
   },
   nothingDeleted: 'Nothing was deleted',
   deleteNeedsServer: 'The server couldn’t be reached. Connect and try again.',
+  deleteUnconfirmed: 'Deletion not confirmed',
+  deleteUnanswered:
+    'The server didn’t confirm it, so your account may still exist. Nothing was erased from this phone. Try again.',
   deleteNeedsSignIn: 'Your sign-in had ended. Sign in, then try again.',
   deleteUnfinished: 'Couldn’t finish deleting',
   deleteUnfinishedMessage: 'Restart Stintbook, sign in and delete again.',

@@ -43,6 +43,9 @@ export const account: typeof english = {
   },
   nothingDeleted: '何も削除されていません',
   deleteNeedsServer: 'サーバーに接続できませんでした。接続してからもう一度お試しください。',
+  deleteUnconfirmed: '削除を確認できませんでした',
+  deleteUnanswered:
+    'サーバーから確認が取れなかったため、アカウントが残っている可能性があります。この端末のデータは消去されていません。もう一度お試しください。',
   deleteNeedsSignIn: 'ログインの有効期限が切れていました。ログインしてからもう一度お試しください。',
   deleteUnfinished: '削除を完了できませんでした',
   deleteUnfinishedMessage: 'Stintbookを再起動し、ログインしてもう一度削除してください。',

@@ -1,12 +1,13 @@
-import { max, median, sum } from 'simple-statistics';
-import { planeAround } from '../geo';
-import { positionAt } from '../traces/measures';
+import { max, median } from 'simple-statistics';
+import { METRES_PER_DEGREE_LAT, metresPerDegreeLon } from '../geo';
+import { readAt } from '../traces/columns';
 import { surveyOf } from '../traces/survey';
-import { durationMsOf, type Trace } from '../traces/trace';
+import type { Trace } from '../traces/trace';
 import type { Pass } from './passes';
 
 /** How far along the path, to each side of a pass, its shape is looked at. */
-const LOOK_OUTS_M = [100, 200, 300, 400, 500];
+const LOOK_OUTS_M = [100, 300, 500];
+const FURTHEST_M = max(LOOK_OUTS_M);
 /** As a share of their size, how far a pit lane or weak GPS can put two shapes of one road apart. */
 const SAME_SHAPE_TOLERANCE = 0.65;
 
@@ -20,29 +21,38 @@ interface Passage {
   wayOut: Shape | null;
 }
 
-function shapeFrom(trace: Trace, tMs: number, direction: 1 | -1): Shape | null {
-  const { odometerM, timeAtMs } = surveyOf(trace);
-  const passM = odometerM(tMs);
-  const roomM = direction > 0 ? odometerM(durationMsOf(trace)) - passM : passM;
-  if (roomM < max(LOOK_OUTS_M)) return null;
-  const plane = planeAround(positionAt(trace, tMs));
-  return LOOK_OUTS_M.map((metres) => {
-    const { lat, lon } = positionAt(trace, timeAtMs(passM + direction * metres));
-    return { eastM: plane.x(lon), northM: plane.y(lat) };
-  });
-}
-
-function sizeOf(shape: Shape): number {
-  return sum(shape.map(({ eastM, northM }) => Math.hypot(eastM, northM)));
+function passageOf(pass: Pass, trace: Trace): Passage {
+  const { odometerM, placeAt, totalM } = surveyOf(trace);
+  const passM = odometerM(pass.tMs);
+  const passPlace = placeAt(passM);
+  const lat = readAt(trace.lat, passPlace);
+  const lon = readAt(trace.lon, passPlace);
+  const lonScale = metresPerDegreeLon(lat);
+  const shapeTowards = (direction: 1 | -1): Shape =>
+    LOOK_OUTS_M.map((metres) => {
+      const place = placeAt(passM + direction * metres);
+      return {
+        eastM: (readAt(trace.lon, place) - lon) * lonScale,
+        northM: (readAt(trace.lat, place) - lat) * METRES_PER_DEGREE_LAT,
+      };
+    });
+  return {
+    pass,
+    wayIn: passM >= FURTHEST_M ? shapeTowards(-1) : null,
+    wayOut: totalM - passM >= FURTHEST_M ? shapeTowards(1) : null,
+  };
 }
 
 function isSameShape(a: Shape | null, b: Shape | null): boolean {
   if (!a || !b) return false;
-  const difference = a.map(({ eastM, northM }, i) => ({
-    eastM: eastM - b[i]!.eastM,
-    northM: northM - b[i]!.northM,
-  }));
-  return sizeOf(difference) <= (SAME_SHAPE_TOLERANCE * (sizeOf(a) + sizeOf(b))) / 2;
+  let apartM = 0;
+  let sizeM = 0;
+  a.forEach(({ eastM, northM }, i) => {
+    const other = b[i]!;
+    apartM += Math.hypot(eastM - other.eastM, northM - other.northM);
+    sizeM += (Math.hypot(eastM, northM) + Math.hypot(other.eastM, other.northM)) / 2;
+  });
+  return apartM <= SAME_SHAPE_TOLERANCE * sizeM;
 }
 
 /** One side is enough, since the other may lead to the paddock. */
@@ -52,23 +62,18 @@ function isSameRoad(a: Passage, b: Passage): boolean {
 
 /** Each road is known by its fastest pass, which is the least likely to be through the pits. */
 function groupByRoad(passes: readonly Pass[], trace: Trace): Pass[][] {
-  const passages = passes.map((pass) => ({
-    pass,
-    wayIn: shapeFrom(trace, pass.tMs, -1),
-    wayOut: shapeFrom(trace, pass.tMs, 1),
-  }));
+  const passages = passes.map((pass) => passageOf(pass, trace));
   const fastestFirst = passages
     .filter(({ wayIn, wayOut }) => wayIn && wayOut)
     .sort((a, b) => b.pass.speedMps - a.pass.speedMps);
-  const models: Passage[] = [];
-  for (const passage of fastestFirst) {
-    if (!models.some((model) => isSameRoad(passage, model))) models.push(passage);
+  const roads: Pass[][] = [];
+  const isUnplaced = (pass: Pass): boolean => !roads.some((road) => road.includes(pass));
+  for (const model of fastestFirst) {
+    if (!isUnplaced(model.pass)) continue;
+    roads.push(passages.filter((passage) => isSameRoad(passage, model)).map(({ pass }) => pass));
   }
-  const roads = models.map((model) =>
-    passages.filter((passage) => isSameRoad(passage, model)).map(({ pass }) => pass),
-  );
   // A file of one lap has no way in to its first pass and no way out of its last to match them by.
-  const unplaced = passes.filter((pass) => !roads.some((road) => road.includes(pass)));
+  const unplaced = passes.filter(isUnplaced);
   return unplaced.length > 1 ? [...roads, unplaced] : roads;
 }
 

@@ -2,8 +2,7 @@ import { median } from 'simple-statistics';
 import { distanceM, type GeoPoint } from '../geo';
 import type { Checkpoint } from '../longJob';
 import type { TimingLine } from '../timingLine';
-import { indexAtOrBefore } from '../traces/columns';
-import { positionAt } from '../traces/measures';
+import { indexAtOrBefore, readAt } from '../traces/columns';
 import { surveyOf } from '../traces/survey';
 import { thinTrace } from '../traces/thin';
 import { durationMsOf, type Trace } from '../traces/trace';
@@ -93,9 +92,11 @@ function* lineFromMarks(trace: Trace, lapMarksMs: readonly number[]): Search<Lin
 }
 
 function closesCircuit(trace: Trace, lap: CutLap): boolean {
-  const { odometerM, timeAtMs } = surveyOf(trace);
-  const furtherOn = (tMs: number): GeoPoint =>
-    positionAt(trace, timeAtMs(odometerM(tMs) + RETRACE_M));
+  const { odometerM, placeAt } = surveyOf(trace);
+  const furtherOn = (tMs: number): GeoPoint => {
+    const place = placeAt(odometerM(tMs) + RETRACE_M);
+    return { lat: readAt(trace.lat, place), lon: readAt(trace.lon, place) };
+  };
   return distanceM(furtherOn(lap.startMs), furtherOn(endMsOf(lap))) <= LEAST_HALF_WIDTH_M;
 }
 

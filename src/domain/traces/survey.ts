@@ -27,6 +27,9 @@ export interface Survey {
   odometerM(tMs: number): number;
   /** The time by which a distance was driven. */
   timeAtMs(odometerM: number): number;
+  /** Where among the fixes a distance was driven, as an index with a fraction. */
+  placeAt(odometerM: number): number;
+  totalM: number;
 }
 
 /** The first fix, the first after each odometer step, and the last. Only these need a visit. */
@@ -112,6 +115,8 @@ export function surveyOf(trace: Trace): Survey {
     stops: findStops(trace, marks),
     odometerM: (tMs) => readAt(readingsM, placeOf(timesMs, tMs)),
     timeAtMs: (odometerM) => readAt(timesMs, placeOf(readingsM, odometerM)),
+    placeAt: (odometerM) => readAt(marks, placeOf(readingsM, odometerM)),
+    totalM: readingsM.at(-1) ?? 0,
   };
   surveys.set(trace, survey);
   return survey;

@@ -1,5 +1,5 @@
 import { median } from 'simple-statistics';
-import { createUnwrapper, DAY_MS, HOUR_MS, unpackTimeMs } from '../logs/timeOfDay';
+import { createUnwrapper, DAY_MS, HOUR_MS, parseIsoMs, unpackTimeMs } from '../logs/timeOfDay';
 import type { Column } from './columns';
 import type { CsvTable } from './csvTable';
 
@@ -25,7 +25,7 @@ export interface Clock {
 /** Works out from the first rows how a column writes the time. */
 export function clockOf(column: Column, table: CsvTable): Clock {
   const cells = table.sample.map((row) => row[column.index] ?? '').filter((cell) => cell.trim());
-  if (mostMatch(cells, ISO_INSTANT)) return { countsFrom: 'epoch', readMs: Date.parse };
+  if (mostMatch(cells, ISO_INSTANT)) return { countsFrom: 'epoch', readMs: parseIsoMs };
   if (mostMatch(cells, UNTIDY_ISO_INSTANT)) return { countsFrom: 'epoch', readMs: readUntidyMs };
   if (mostMatch(cells, HOURS_MINUTES_SECONDS)) return wrapping('midnight', DAY_MS, readTimeOfDayMs);
   // A spreadsheet shows a time with a fraction as `57:02.7`, and saves it without its hour.
@@ -83,7 +83,7 @@ function wrapping(countsFrom: Clock['countsFrom'], periodMs: number, read: Clock
 }
 
 function readUntidyMs(cell: string): number {
-  return Date.parse(cell.trim().replace(' ', 'T'));
+  return parseIsoMs(cell.trim().replace(' ', 'T'));
 }
 
 function readTimeOfDayMs(cell: string): number {

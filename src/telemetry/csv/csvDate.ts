@@ -1,4 +1,4 @@
-import { parse } from 'date-fns';
+import { parse } from 'date-fns/parse';
 import { median } from 'simple-statistics';
 import { clockOf } from './clocks';
 import type { Column } from './columns';

@@ -6,10 +6,13 @@ import type { TimingLine } from '../../domain/timingLine';
 import { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import { buildOrRefuse, loggerRecording } from '../logs/loggerRecording';
 import { readChunks } from '../logs/readText';
+import { parseIsoMs } from '../logs/timeOfDay';
 import type { Recording } from '../recording';
 
 const START_NAME = /^start(\W*finish)?$/i;
 const ENDING_LENGTH = 1024;
+/** Every value read here is plain ASCII. A stray ampersand would swallow the rest of the file. */
+const NEEDLESS = /&|[^\s!-~]+/g;
 
 /** Carries on past broken markup, without the cost of an `Error` for each garbled byte. */
 class ForgivingParser extends SaxesParser {
@@ -32,8 +35,7 @@ export async function readGpx(file: ByteSource, checkpoint: Checkpoint): Promise
 
   let ending = '';
   await readChunks(file, checkpoint, (text) => {
-    // No value read here holds an entity, and a stray ampersand would swallow the rest of the file.
-    parser.write(text.replaceAll('&', ''));
+    parser.write(text.replace(NEEDLESS, ''));
     ending = (ending + text).slice(-ENDING_LENGTH);
   });
 
@@ -69,5 +71,5 @@ function pointParser(
 function parseUtcMs(time: string): number {
   if (time[10] !== 'T') return NaN;
   const hasZone = time.endsWith('Z') || /[+-]\d\d:?\d\d$/.test(time);
-  return Date.parse(hasZone ? time : `${time}Z`);
+  return parseIsoMs(hasZone ? time : `${time}Z`);
 }

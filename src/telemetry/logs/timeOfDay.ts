@@ -2,6 +2,11 @@ export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 const CLOSE_MS = 60_000;
 
+/** NaN for the `2000-00-00T…` that a receiver writes before it locks, which Hermes would accept. */
+export function parseIsoMs(instant: string): number {
+  return instant.includes('-00T') ? NaN : Date.parse(instant);
+}
+
 /** `90358.2` is 09:03:58.2. NaN when the number is no time of day. */
 export function unpackTimeMs(hhmmss: number): number {
   const seconds = hhmmss % 100;

@@ -1,6 +1,7 @@
 import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Column, ListRow, Logo, RowGroup, Screen, Section, Text } from '../../components/ui';
+import { WhereDataGoes } from '../../components/account/WhereDataGoes';
+import { Card, Column, ListRow, Logo, RowGroup, Screen, Section, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 
@@ -23,11 +24,9 @@ export function AboutScreen(): ReactElement {
         <Text isCentred>{legal.pitch}</Text>
       </Column>
       <Section title={legal.whereDataGoes}>
-        <RowGroup>
-          <ListRow icon="phone-portrait-outline" {...legal.places.phone} />
-          <ListRow icon="cloud-outline" {...legal.places.server} />
-          <ListRow icon="globe-outline" {...legal.places.public} />
-        </RowGroup>
+        <Card>
+          <WhereDataGoes />
+        </Card>
       </Section>
       <RowGroup>
         <ListRow title={legal.documents.privacy} onPress={() => router.push('/privacy')} />

@@ -29,13 +29,13 @@ export function LicencesScreen(): ReactElement {
       />
       {opened && (
         <Sheet title={opened.packages[0]!} onClose={() => setOpened(null)}>
-          {opened.packages.length > 1 && <Text variant="label">{opened.packages.join(', ')}</Text>}
           {/* An iPhone draws each Text as one picture, and leaves a very tall one blank. */}
           {opened.text.split(/\n\s*\n/).map((paragraph, index) => (
             <Text key={index} variant="detail" color="inkSoft" selectable>
               {paragraph}
             </Text>
           ))}
+          <Text variant="caption">{opened.packages.join(', ')}</Text>
         </Sheet>
       )}
     </>

@@ -10,7 +10,7 @@ import { useSignIn } from '../../hooks/account/useSignIn';
 import { space, typeSize } from '../../theme';
 
 export function SignInScreen(): ReactElement {
-  const { account, common } = useStrings();
+  const { account, common, legal } = useStrings();
   const { isBusy, problem, start } = useSignIn();
   const router = useRouter();
 
@@ -46,7 +46,7 @@ export function SignInScreen(): ReactElement {
               key={page}
               variant="quiet"
               size="small"
-              label={account[page]}
+              label={legal.documents[page]}
               onPress={() => router.push(`/${page}`)}
             />
           ))}

@@ -30,7 +30,7 @@ function CarForm({ car }: { car: CarWithMods | null }): ReactElement {
           <Card key={id}>
             <ModInputs control={control} pathOf={(field) => `mods.${index}.${field}` as const} />
             <Button
-              variant="quiet"
+              variant="danger"
               size="small"
               icon="trash-outline"
               label={garage.mod.delete}
@@ -46,7 +46,12 @@ function CarForm({ car }: { car: CarWithMods | null }): ReactElement {
         />
       </Section>
       {car && (
-        <Button variant="danger" label={garage.car.remove} onPress={() => editor.remove(car)} />
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={garage.car.remove}
+          onPress={() => editor.remove(car)}
+        />
       )}
     </EditorScreen>
   );

@@ -87,7 +87,12 @@ function PartForm(task: PartTask): ReactElement {
         keyboardType="decimal-pad"
       />
       {edited && (
-        <Button variant="danger" label={words.delete} onPress={() => editor.remove(edited)} />
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={words.delete}
+          onPress={() => editor.remove(edited)}
+        />
       )}
     </EditorScreen>
   );

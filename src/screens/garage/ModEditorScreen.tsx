@@ -15,7 +15,14 @@ function ModForm({ carId, mod }: { carId: string; mod: Mod | null }): ReactEleme
   return (
     <EditorScreen title={mod ? words.edit : words.add} editor={editor}>
       <ModInputs control={editor.form.control} pathOf={(field) => field} />
-      {mod && <Button variant="danger" label={words.delete} onPress={() => editor.remove(mod)} />}
+      {mod && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={words.delete}
+          onPress={() => editor.remove(mod)}
+        />
+      )}
     </EditorScreen>
   );
 }

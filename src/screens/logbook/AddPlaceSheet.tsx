@@ -14,7 +14,7 @@ export function AddPlaceSheet({ onAdded, onClose }: AddPlaceSheetProps): ReactEl
   const editor = useNewPlace(onAdded);
   return (
     <EditorSheet
-      title={logbook.tracks.newTitle}
+      title={logbook.tracks.add}
       saveLabel={common.add}
       editor={editor}
       onClose={onClose}

@@ -13,7 +13,7 @@ it('check 1: a new driver sees the empty state', async () => {
 it('leads from the empty state to a new event', async () => {
   await openApp(await offlinePhone());
 
-  await tap('Add a track day');
+  await tap('Add event');
 
   expect(await screen.findByLabelText('Organiser')).toBeOnTheScreen();
 });

@@ -56,15 +56,8 @@ function FirstTrackDay(): ReactElement {
   const router = useRouter();
   const { home } = useStrings().logbook;
   return (
-    <EmptyState icon="flag" title={home.emptyTitle} message={home.emptyMessage}>
-      <Column>
-        <Button label={home.emptyAction} onPress={() => router.push('/edit/event')} />
-        <Button
-          variant="quiet"
-          label={home.importHistory}
-          onPress={() => router.push('/import-history')}
-        />
-      </Column>
+    <EmptyState icon="flag-outline" title={home.emptyTitle} message={home.emptyMessage}>
+      <Button icon="add" label={home.emptyAction} onPress={() => router.push('/edit/event')} />
     </EmptyState>
   );
 }

@@ -19,7 +19,7 @@ function TrackForm(data: TrackEditorData): ReactElement {
   const { tracks, line } = useStrings().logbook;
   const editor = useTrackEditor(data);
   const { control } = editor.form;
-  const newTitle = trackName ? tracks.addLayout : tracks.newTitle;
+  const newTitle = trackName ? tracks.addLayout : tracks.add;
 
   return (
     <EditorScreen title={place ? tracks.editTitle : newTitle} editor={editor}>

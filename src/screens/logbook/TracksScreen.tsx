@@ -20,8 +20,8 @@ export function TracksScreen(): ReactElement {
       <Loaded query={useTrackList()}>
         {(tracks) =>
           tracks.length === 0 ? (
-            <EmptyState icon="map" title={words.emptyTitle} message={words.emptyMessage}>
-              <Button label={words.add} onPress={addTrack} />
+            <EmptyState icon="map-outline" title={words.emptyTitle} message={words.emptyMessage}>
+              <Button icon="add" label={words.add} onPress={addTrack} />
             </EmptyState>
           ) : (
             <CardList

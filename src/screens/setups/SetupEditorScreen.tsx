@@ -43,7 +43,14 @@ function SheetForm({ eventId, loaded }: { eventId: string; loaded: OpenedSheet }
         />
         <ExtraInputs control={control} />
       </Section>
-      {isSaved && <Button variant="danger" label={setups.delete} onPress={editor.remove} />}
+      {isSaved && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={setups.delete}
+          onPress={editor.remove}
+        />
+      )}
     </EditorScreen>
   );
 }

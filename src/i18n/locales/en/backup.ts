@@ -10,9 +10,9 @@ export const backup = {
   export: {
     title: 'Take everything with you',
     message:
-      'One ZIP file with your logbook, your garage, every GPS trace on this phone, and your laps as a spreadsheet. It needs no signal.',
+      'One ZIP archive of your logbook, garage and GPS traces, with your laps as a spreadsheet.',
     noVideo: 'Video isn’t included. Keep your own copies.',
-    isPrivate: 'The file holds your private notes and where you drove.',
+    isPrivate: 'It holds your notes and where you drove.',
     withoutRecording: 'The session that is recording now is left out.',
     action: 'Export all data',
     working: 'Packing your logbook',
@@ -21,8 +21,7 @@ export const backup = {
 
   restore: {
     title: 'Restore from an archive',
-    message:
-      'Merges an export into this account, and gives synced sessions their traces back. Anything that you have changed or deleted since stays that way.',
+    message: 'Adds an archive to this account, traces included. Your newer changes are kept.',
     action: 'Choose an archive',
     question: (date: string): string => `Restore the archive of ${date}?`,
     warning:

@@ -7,8 +7,8 @@ const rowCount = (count: number): string =>
 const limit = `${SHEET_LIMITS.megabytes} MB and ${rowCount(SHEET_LIMITS.rows)}`;
 
 export const history = {
-  title: 'Import past track days',
-  headline: 'Bring your past seasons in',
+  title: 'Import past seasons',
+  headline: 'Turn a spreadsheet into laps',
   intro: 'Save your spreadsheet as CSV (UTF-8), with a row for each lap or each day’s best.',
   fields: { date: 'Date', track: 'Track', lapTime: 'Lap time' },
   exampleLabel: 'Example sheet',

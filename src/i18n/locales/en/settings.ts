@@ -17,8 +17,8 @@ export const settings = {
 
   yourData: 'Your data',
   exportAll: 'Export all data',
-  exportAllDetail: 'Save a backup, or restore one',
-  importHistoryDetail: 'Past seasons, from a spreadsheet',
+  exportAllDetail: 'Save an archive, or restore one',
+  importHistoryDetail: 'Lap times from a spreadsheet',
 
   about: 'About Stintbook',
 };

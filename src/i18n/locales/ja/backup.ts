@@ -5,13 +5,12 @@ const { gigabytes, traces } = ARCHIVE_LIMITS;
 
 export const backup: typeof english = {
   title: '書き出しと復元',
-  contents: { events: '走行会', sessions: 'セッション', traces: 'GPS軌跡' },
+  contents: { events: '走行会', sessions: 'セッション', traces: '走行軌跡' },
   recordingRuns: '計測を停止してから、もう一度お試しください。',
 
   export: {
     title: 'すべての記録を持ち出す',
-    message:
-      'ログブック、ガレージ、この端末のGPS軌跡、表計算ソフト用のラップ一覧を、1つのZIPファイルにまとめます。通信は不要です。',
+    message: 'ログブック、ガレージ、走行軌跡、表計算ソフト用のラップ一覧を1つのZIPにまとめます。',
     noVideo: '動画は含まれません。別に保管してください。',
     isPrivate: '非公開のメモと走行した位置が含まれます。',
     withoutRecording: '計測中のセッションは含まれません。',
@@ -23,7 +22,7 @@ export const backup: typeof english = {
   restore: {
     title: 'アーカイブから復元',
     message:
-      '書き出した内容をこのアカウントに統合し、同期済みのセッションに軌跡を戻します。その後に変更・削除したものはそのままです。',
+      'アーカイブを走行軌跡ごと、このアカウントに追加します。その後の変更はそのまま残ります。',
     action: 'アーカイブを選択',
     question: (date) => `${date}のアーカイブを復元しますか？`,
     warning:
@@ -49,7 +48,7 @@ export const backup: typeof english = {
 
   vbo: {
     title: 'VBOで共有',
-    detail: 'Circuit Toolsでの分析やコーチへの送付に',
+    detail: 'Circuit Toolsやコーチ向け',
     preparing: 'ファイルを準備中…',
     failed: 'セッションを共有できませんでした',
   },

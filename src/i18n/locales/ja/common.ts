@@ -30,7 +30,7 @@ export const common: typeof english = {
   conditionsLabel: '路面',
   conditions: { dry: 'ドライ', damp: 'ハーフウェット', wet: 'ウェット' },
   sources: {
-    live: 'スマートフォンのGPS',
+    live: '端末のGPS',
     videoRecorder: '車載レコーダー',
     actionCam: 'GoPro',
     gpsLogger: 'GPSロガー',

@@ -12,7 +12,7 @@ export const compare: typeof english = {
   againstFastestTraced: '軌跡のある最速ラップと比較',
   nothingTitle: '比較できるラップがまだありません',
   nothingMessage:
-    'このレイアウトでセッションを記録するかインポートしてください。手入力のタイムには軌跡がなく、軌跡は記録した端末にのみ残ります。',
+    'このレイアウトでセッションを計測するかインポートしてください。手入力のタイムには走行軌跡がなく、走行軌跡は計測した端末にのみ残ります。',
   importSession: 'セッションをインポート',
 
   view: '表示',
@@ -21,14 +21,14 @@ export const compare: typeof english = {
   lapToExplain: '基準と比べるラップ',
   pair: (lap, reference) => `${lap} 対 ${reference}`,
   swap: '入れ替え',
-  otherLine: (letter) => `ラップ ${letter} はコントロールラインが異なります`,
+  otherLine: (letter) => `ラップ ${letter} は計測ラインが異なります`,
   otherLineMessage: 'タイム差は参考になりません。セッションを開いてラインを設定し直してください。',
   sectors: 'セクター',
 
   whereTheTimeWent: 'タイムを失った場所',
   noCornerStandsOut: 'GPSの誤差を超えてタイムを失ったコーナーはありません。',
   coarseRate: 'ブレーキングポイントの比較には、両方のラップで5 Hz以上のGPSが必要です。',
-  corner: (number) => `ターン${number}`,
+  corner: (number) => `コーナー ${number}`,
   seconds: (figure) => `${figure}秒`,
   braked: (distance, isEarlier) => `ブレーキ開始が${distance}${isEarlier ? '手前' : '奥'}`,
   atApex: (speed, isSlower) => `エイペックスで${speed}${isSlower ? '遅い' : '速い'}`,

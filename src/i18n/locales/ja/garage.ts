@@ -3,15 +3,15 @@ import type { garage as english } from '../en/garage';
 export const garage: typeof english = {
   hours: (hours) => `${hours} h`,
   hoursOnTrack: '走行時間',
-  events: '走行日数',
+  events: '走行会',
 
   carTitle: '車両',
   addCar: '車両を追加',
   editCar: '車両を編集',
-  emptyTitle: '最初の車両を追加しましょう',
-  emptyMessage: '記録したラップから、走行時間・消耗・セッティングを管理できます。',
+  emptyTitle: '車両はまだありません',
+  emptyMessage: '車両を追加すると、記録したラップから走行時間と消耗が分かります。',
   defaultCar: '既定の車両',
-  defaultStar: (car) => `${car}：新しいイベントの既定の車両`,
+  defaultStar: (car) => `${car}：新しい走行会の既定の車両`,
   tabsLabel: '表示',
   tabs: { consumables: '消耗品', setups: 'セッティング', mods: 'カスタム' },
   car: {
@@ -23,7 +23,7 @@ export const garage: typeof english = {
     notAYear: '2019 のように西暦で入力してください。',
     remove: '車両を削除',
     removeTitle: (car) => `${car}を削除しますか？`,
-    removeMessage: 'カスタムと消耗品も削除されます。イベント、ラップ、セッティングは残ります。',
+    removeMessage: 'カスタムと消耗品も削除されます。走行会、ラップ、セッティングは残ります。',
   },
 
   mod: {
@@ -42,8 +42,8 @@ export const garage: typeof english = {
   part: {
     add: '消耗品を追加',
     edit: '消耗品を編集',
-    emptyTitle: '交換時期を把握しましょう',
-    emptyMessage: 'パッド、タイヤ、フルードを追加すると、走った分だけ残量に反映されます。',
+    emptyTitle: '消耗品はまだありません',
+    emptyMessage: 'パッド、タイヤ、フルードを追加すると、交換時期が分かります。',
     type: '種類',
     types: { pads: 'パッド', tires: 'タイヤ', fluid: 'フルード', other: 'その他' },
     axle: '位置',
@@ -54,7 +54,7 @@ export const garage: typeof english = {
     installedOn: '装着日',
     hoursAtInstall: '装着時の走行時間',
     followsDate: '装着日から自動計算',
-    hoursAtInstallHint: (hours) => `装着した時点での車両の走行時間です。現在は ${hours} です。`,
+    hoursAtInstallHint: (hours) => `この車両の現在の走行時間は ${hours} です。`,
     trackedBy: '消耗の管理方法',
     tracking: { measurement: '測定値', serviceLife: '使用時間' },
     start: '新品時',
@@ -93,7 +93,7 @@ export const garage: typeof english = {
     warning: (part, state) => `${part}：${state}`,
     lifeLeft: (part) => `${part}の残量`,
     remaining: '残り時間',
-    eventsLeft: '残りイベント数',
+    eventsLeft: '残りの走行会',
     rate: '摩耗ペース',
     amount: (value, unit) => `${value} ${unit}`,
     perHour: (amount) => `${amount}/h`,

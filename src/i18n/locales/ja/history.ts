@@ -6,8 +6,8 @@ import { common } from './common';
 const limit = `${SHEET_LIMITS.megabytes} MB、${SHEET_LIMITS.rows.toLocaleString('ja')}行`;
 
 export const history: typeof english = {
-  title: '過去の走行記録を取り込む',
-  headline: '過去のシーズンを取り込む',
+  title: '過去のシーズンをインポート',
+  headline: '表のタイムをラップに',
   intro: '1ラップ（またはその日のベスト）を1行にした表を、CSV（UTF-8）で保存してください。',
   fields: { date: '日付', track: 'サーキット', lapTime: 'タイム' },
   exampleLabel: '表の例',

@@ -6,17 +6,17 @@ export const importing: typeof english = {
     title: 'ファイルをラップに',
     message: '読み込みはこの端末で行います。動画や走行軌跡がアップロードされることはありません。',
   },
-  choose: 'ファイルを選ぶ',
-  chooseAnother: '別のファイルを選ぶ',
+  choose: 'ファイルを選択',
+  chooseAnother: '別のファイルを選択',
   sources: {
     actionCam: { title: 'GoProの動画', detail: '分割されたチャプターはまとめて選んでください' },
     videoRecorder: { title: '車載レコーダーの動画', detail: 'GM パフォーマンスデータレコーダー' },
     gpsLogger: {
-      title: 'VBO、CSV、GPX、NMEAのログ',
+      title: 'VBO、CSV、GPX、NMEA',
       detail: 'VBOX、RaceChrono、RaceBox、TrackAddict、AiM、Harry’s LapTimer など',
     },
   },
-  fromSpreadsheet: '表計算ソフトのタイムを取り込む',
+  fromSpreadsheet: '表計算ソフトからインポート',
   reading: 'GPSデータを読み込み中',
   refusals: {
     unsupported: '対応していないファイルです',

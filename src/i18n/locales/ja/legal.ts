@@ -5,14 +5,6 @@ export const legal: typeof english = {
   version: (version) => `バージョン ${version}`,
   pitch: 'サーキット走行を楽しむ人のための、課金も広告もない無料のログブックです。',
   whereDataGoes: 'データの保存先',
-  places: {
-    phone: { title: 'この端末のみ', detail: 'GPSの走行軌跡、動画、取り込んだファイル。' },
-    server: { title: 'Stintbookのサーバー', detail: '同期のための、ログブック、ガレージ、メモ。' },
-    public: {
-      title: '公開をオンにした場合のみ',
-      detail: '表示名、サーキット、日付、ラップタイム。',
-    },
-  },
   documents: { privacy: 'プライバシーポリシー', terms: '利用規約' },
   languageNote: 'この文書は英語のみです。',
   contact: '運営者の連絡先',

@@ -23,7 +23,7 @@ export const progress: typeof english = {
   noTrend: { tooFewEvents: '走行会が3回必要です', oneDate: 'すべて同じ日付です' },
   seasonGain: '前シーズン比',
   seasonPair: (year, overYear) => `${year}年 対 ${overYear}年`,
-  noEarlierSeason: '前のシーズンがありません',
+  noEarlierSeason: '前シーズンなし',
   seconds: (figure) => `${figure}秒`,
 
   seasons: 'シーズン',

@@ -13,7 +13,7 @@ export const recording: typeof english = {
   car: '車両',
   joinsEvent: '今日の走行会に追加します。',
   startsEvent: '今日の走行会を新しく作成します。',
-  speak: { title: 'ラップタイムを読み上げる', detail: '画面の点灯中、1周ごとに読み上げます' },
+  speak: { title: 'ラップタイムを読み上げる', detail: '画面の点灯中、1周ごとに' },
   hide: { title: '走行中はタイムを隠す', detail: '停止するまで表示も読み上げもしません' },
   forceQuitReminder: '画面ロック中も計測できます。アプリを終了するとGPSが止まります。',
 
@@ -84,7 +84,7 @@ export const recording: typeof english = {
   },
   saveProblems: {
     diskFull: {
-      title: 'ストレージがいっぱいです',
+      title: '端末の空き容量がありません',
       body: '新しいラップは未保存です。Stintbookを終了せずに空き容量を増やしてください。',
     },
     writeFailed: {
@@ -95,7 +95,7 @@ export const recording: typeof english = {
 
   channels: { ongoing: '現在のラップ', prompt: '計測のお知らせ' },
   gpsNotice: { title: 'StintbookがGPSを使用中', body: '停止するまでラップを計測します。' },
-  lapNotice: (lap) => `計測中 – ${lap === 0 ? 'アウトラップ' : `ラップ${lap}`}`,
+  lapNotice: (lap) => `計測中 – ${lap === 0 ? 'アウトラップ' : `ラップ ${lap}`}`,
   spoken: {
     languageCode: 'ja',
     time: (minutes, seconds) => (minutes === 0 ? `${seconds}秒` : `${minutes}分${seconds}秒`),

@@ -19,8 +19,8 @@ export const settings: typeof english = {
 
   yourData: 'データ',
   exportAll: 'すべてのデータを書き出す',
-  exportAllDetail: '軌跡を含むバックアップの保存と復元',
-  importHistoryDetail: 'スプレッドシートから',
+  exportAllDetail: 'アーカイブの保存と復元',
+  importHistoryDetail: '表計算ソフトのタイムから',
 
   about: 'Stintbookについて',
 };

@@ -4,14 +4,14 @@ export const setups: typeof english = {
   title: 'セッティング',
   add: 'セッティングを追加',
   addDetail: '空気圧、アライメント、減衰力、ウイング',
-  edit: 'シートを編集',
+  edit: 'セッティングを編集',
   blank: 'まだ何も入力されていません。',
   emptyTitle: 'セッティングはまだありません',
-  emptyMessage: 'この車両のイベントでセッティングを追加すると、ラップと一緒にここに表示されます。',
+  emptyMessage: 'この車両の走行会でセッティングを追加すると、ラップと一緒にここに表示されます。',
   startedFrom: 'この車両の前回のセッティングを引き継ぎました',
   delete: 'セッティングを削除',
   deleteTitle: 'このセッティングを削除しますか？',
-  deleteMessage: 'イベントとラップは残ります。',
+  deleteMessage: '走行会とラップは残ります。',
 
   pressures: (unit) => `タイヤ空気圧（${unit}）`,
   coldToHot: (unit) => `冷間 → 温間（${unit}）`,
@@ -54,8 +54,8 @@ export const setups: typeof english = {
   compare: {
     action: '比較',
     title: 'セッティングの比較',
-    from: 'セット A',
-    to: 'セット B',
+    from: 'セッティング A',
+    to: 'セッティング B',
     shortDate: (isoDate) => isoDate.replaceAll('-', '/'),
     average: '平均',
     changeCount: (count) => (count === 0 ? '変更なし' : `変更 ${count}件`),
@@ -64,8 +64,8 @@ export const setups: typeof english = {
     unset: '未入力',
     unchanged: '変更のない項目',
     mismatches: {
-      layouts: 'コースが異なります',
-      conditions: '路面状況が異なります',
+      layouts: 'レイアウトが異なります',
+      conditions: '路面が異なります',
       cars: '車両が異なります',
     },
     mismatchEffects: {
@@ -74,6 +74,6 @@ export const setups: typeof english = {
       cars: 'タイム差はセッティングより車両によるものかもしれません。',
     },
     aloneTitle: '比較できるセッティングがありません',
-    aloneMessage: '別のイベントにもセッティングを追加すると、変更の効果をここで確認できます。',
+    aloneMessage: '別の走行会にもセッティングを追加すると、変更の効果をここで確認できます。',
   },
 };

@@ -30,7 +30,7 @@ export const share: typeof english = {
   send: 'リンクを共有',
 
   preview: 'ほかの人に見える内容',
-  neverShown: 'メモ、メールアドレス、車両、セッティング、軌跡、動画は表示されません。',
+  neverShown: 'メモ、メールアドレス、車両、セッティング、走行軌跡、動画は表示されません。',
   unnamedDriver: 'Stintbookのドライバー',
   lead: 'ベストラップと上達の記録',
   noLaps: 'まだラップがありません。最初の走行会のあとに表示されます。',

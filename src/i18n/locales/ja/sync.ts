@@ -25,7 +25,7 @@ export const sync: typeof english = {
     },
     signedOut: {
       title: 'ログインの有効期限が切れました',
-      message: '計測はそのまま続きます。終了後にもう一度ログインしてください。',
+      message: '計測はそのまま続きます。停止後にもう一度ログインしてください。',
     },
     refused: {
       title: 'サーバーが同期を受け付けませんでした',
@@ -60,6 +60,6 @@ export const sync: typeof english = {
     sessions: 'セッション',
     laps: 'ラップ',
   },
-  neverSent: 'GPSの軌跡と動画は同期されず、この端末にだけ保存されます。',
+  neverSent: '走行軌跡と動画は同期されず、この端末にだけ保存されます。',
   syncNow: '今すぐ同期',
 };

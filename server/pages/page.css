@@ -30,7 +30,7 @@ main {
   margin: clamp(24px, 5vw, 48px) 0 32px;
 }
 h1 {
-  font-size: clamp(2.25rem, 6vw, 3rem);
+  font-size: clamp(1.625rem, 8vw, 3rem);
   line-height: 1.1;
   letter-spacing: -0.02em;
 }

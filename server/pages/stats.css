@@ -59,6 +59,10 @@
   grid-template-columns: repeat(4, auto);
   max-width: 32rem;
 }
+.totals > div {
+  display: flex;
+  flex-direction: column-reverse;
+}
 .totals dd {
   font-size: 1.625rem;
   line-height: 1.2;

@@ -56,10 +56,14 @@ export function EventHeadline({ event }: { event: EventSummary }): ReactElement 
   return (
     <>
       <Column gap="hair">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" numberOfLines={3}>
           {event.trackName}
         </Text>
-        {facts ? <Text color="inkSoft">{facts}</Text> : null}
+        {facts ? (
+          <Text color="inkSoft" numberOfLines={3}>
+            {facts}
+          </Text>
+        ) : null}
       </Column>
       {event.bestLapMs !== null && (
         <Card>

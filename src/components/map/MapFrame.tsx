@@ -63,6 +63,7 @@ export function MapFrame(props: MapFrameProps): ReactElement {
   const speeds = paths.find((path) => path.speeds)?.speeds;
   const zoomButtons = (
     <ZoomButtons
+      isUpright={!speeds}
       onZoomIn={() => zoomBy(2, focus() ?? viewport.centre)}
       onZoomOut={() => zoomBy(1 / 2, viewport.centre)}
     />

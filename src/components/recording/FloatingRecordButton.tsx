@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { corner, space } from '../../theme';
-import { Icon, Row, Tappable, Text } from '../ui';
+import { Icon, Tappable, Text } from '../ui';
+
+const DIAMETER = 76;
 
 interface FloatingRecordButtonProps {
   /** Null when nothing is being recorded. */
@@ -24,13 +26,15 @@ export function FloatingRecordButton({
   const look = { backgroundColor: colors[fill], boxShadow: `0 4px 12px ${colors.scrim}` };
 
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={[styles.button, look]}>
-      <Row>
-        <Icon name="radio-button-on" size={26} color={ink} />
-        <Text variant="lead" color={ink}>
-          {label}
-        </Text>
-      </Row>
+    <Tappable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, lapNumber !== null && styles.recording, look]}
+    >
+      <Icon name="radio-button-on" size={28} color={ink} />
+      <Text variant="label" color={ink}>
+        {label}
+      </Text>
     </Tappable>
   );
 }
@@ -40,9 +44,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.base,
     bottom: space.base,
-    minHeight: 60,
-    paddingLeft: space.base,
-    paddingRight: space.wide,
+    minWidth: DIAMETER,
+    minHeight: DIAMETER,
+    alignItems: 'center',
+    paddingHorizontal: space.tight,
     borderRadius: corner.pill,
   },
+  recording: { flexDirection: 'row', gap: space.tight, paddingHorizontal: space.wide },
 });

@@ -21,7 +21,7 @@ function DiffRow({ name, from, to, isChanged, change }: FieldDiff): ReactElement
       accessible
       role="group"
       aria-label={spoken}
-      gap="hair"
+      wraps
       style={[styles.row, isChanged && { backgroundColor: colors.raised }]}
     >
       <Text
@@ -31,28 +31,30 @@ function DiffRow({ name, from, to, isChanged, change }: FieldDiff): ReactElement
       >
         {name}
       </Text>
-      {isChanged && (
-        <>
-          <Text variant="figureSmall" style={styles.before}>
-            {from || common.none}
-          </Text>
-          <Icon name="arrow-forward" size={16} color="brandInk" />
-        </>
-      )}
-      <Column gap="none" style={styles.after}>
-        <Text
-          variant="figureSmall"
-          color={isChanged ? 'brandInk' : 'inkSoft'}
-          style={[styles.end, isChanged && styles.bold]}
-        >
-          {to || common.none}
-        </Text>
-        {change && (
-          <Text variant="caption" color="inkSoft" style={styles.end}>
-            {change}
-          </Text>
+      <Row style={styles.shrinks}>
+        {isChanged && (
+          <>
+            <Text variant="figureSmall" style={styles.shrinks}>
+              {from || common.none}
+            </Text>
+            <Icon name="arrow-forward" size={16} color="brandInk" />
+          </>
         )}
-      </Column>
+        <Column gap="none" style={styles.after}>
+          <Text
+            variant="figureSmall"
+            color={isChanged ? 'brandInk' : 'inkSoft'}
+            style={[styles.end, isChanged && styles.bold]}
+          >
+            {to || common.none}
+          </Text>
+          {change && (
+            <Text variant="caption" color="inkSoft" style={styles.end}>
+              {change}
+            </Text>
+          )}
+        </Column>
+      </Row>
     </Row>
   );
 }
@@ -116,9 +118,9 @@ export function DiffTable({
 
 const styles = StyleSheet.create({
   row: { minHeight: 44, paddingHorizontal: space.base, paddingVertical: space.hair },
-  name: { flex: 5 },
-  before: { flex: 2, textAlign: 'center' },
-  after: { flex: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
+  after: { flexShrink: 1, minWidth: space.screen },
   end: { textAlign: 'right' },
   bold: { fontFamily: fontFamily.boldFigures },
 });

@@ -25,7 +25,9 @@ export function SheetEventRow({
   return (
     <Column style={styles.row}>
       <Column gap="none">
-        <Text variant="strong">{event.place}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {event.place}
+        </Text>
         <Text variant="detail" color="inkSoft">
           {common.date(event.date)}
         </Text>

@@ -43,11 +43,11 @@ function Lines({ lines }: { lines: Line[] }): ReactElement[] {
   const { none } = useStrings().common;
   return lines.map(({ name, values }, row) => (
     <Row key={row} accessible align="baseline">
-      <Text variant="detail" color="inkSoft" style={styles.name}>
+      <Text variant="detail" color="inkSoft" numberOfLines={4} style={styles.name}>
         {name}
       </Text>
       {values.map((value, column) => (
-        <Text key={column} variant="figureSmall" style={styles.value}>
+        <Text key={column} variant="figureSmall" numberOfLines={4} style={styles.value}>
           {value || none}
         </Text>
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage, useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime, formatSeconds } from '../../domain/lapTime';
 import { joinFacts, placeName } from '../../domain/names';
 import type { Season } from '../../domain/progress';
 import type { PublicLayout, PublicStats } from '../../domain/publicStats';
@@ -33,7 +33,9 @@ function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
   const { best, bestAverageMs, consistencyPercent } = layout;
   return (
     <Card>
-      <Text variant="lead">{placeName(layout.trackName, layout.layoutName)}</Text>
+      <Text variant="lead" numberOfLines={2}>
+        {placeName(layout.trackName, layout.layoutName)}
+      </Text>
       <Stat
         size="large"
         color="brandInk"
@@ -45,10 +47,16 @@ function LayoutCard({ layout }: { layout: PublicLayout }): ReactElement {
         <Stat
           value={bestAverageMs === null ? common.none : formatLapTime(bestAverageMs)}
           label={session.bestAverage(BEST_COUNT.initial)}
+          note={
+            bestAverageMs === null
+              ? session.needsLaps(BEST_COUNT.initial)
+              : formatSeconds(bestAverageMs)
+          }
         />
         <Stat
           value={consistencyPercent === null ? common.none : formatConsistency(consistencyPercent)}
           label={session.consistency}
+          note={session.validLapCount(layout.lapCount)}
         />
       </Row>
       <Divider />
@@ -70,7 +78,9 @@ export function PublicPreview({ displayName, stats }: PublicPreviewProps): React
     <>
       <Card style={styles.head}>
         <Column gap="none">
-          <Text variant="title">{displayName || share.unnamedDriver}</Text>
+          <Text variant="title" numberOfLines={3}>
+            {displayName || share.unnamedDriver}
+          </Text>
           <Text color="inkSoft">{hasLaps ? share.lead : share.noLaps}</Text>
         </Column>
         {hasLaps && (

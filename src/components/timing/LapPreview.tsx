@@ -40,7 +40,7 @@ export function LapFigures({ laps }: LapsProps): ReactElement {
 
 function LapCell({ lap, isBest }: { lap: ChosenLap; isBest: boolean }): ReactElement {
   const strings = useStrings();
-  const note = isBest ? strings.common.bestLap : verdictOf(lap, strings);
+  const note = isBest ? strings.session.best : verdictOf(lap, strings);
   const color = lap.valid ? 'ink' : 'inkSoft';
   return (
     <Column accessible gap="none" style={styles.cell}>

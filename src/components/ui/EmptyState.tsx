@@ -36,5 +36,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', padding: space.wide },
-  badge: { padding: space.base, borderRadius: corner.pill },
+  badge: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+  },
 });

@@ -30,7 +30,9 @@ export function ListRow({
     <Row gap="base" style={styles.row}>
       {icon && <Icon name={icon} size={22} color={color} />}
       <Column gap="none" grows>
-        <Text color={color}>{title}</Text>
+        <Text color={color} numberOfLines={3}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="detail" color="inkSoft">
             {detail}

@@ -31,7 +31,7 @@ export function Stat({
       <Text variant={VARIANTS[size]} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" color="inkSoft">
+      <Text variant="caption" color="inkSoft" numberOfLines={3}>
         {label}
       </Text>
       {note ? (

@@ -75,7 +75,9 @@ export function LapPicker({
             data={sessions}
             onEndReached={picker.loadMore}
             ListHeaderComponent={
-              <Text color="inkSoft">{compare.chooseHint(chosen.placeName)}</Text>
+              <Text color="inkSoft" numberOfLines={3}>
+                {compare.chooseHint(chosen.placeName)}
+              </Text>
             }
             ListHeaderComponentStyle={{ paddingBottom: space.base }}
             renderItem={({ item }) => <SessionLaps session={item} picker={picker} />}

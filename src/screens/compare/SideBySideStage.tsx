@@ -50,7 +50,7 @@ export function SideBySideStage({
   const right = useFootage(laps[lapIndex]!.sessionId).playable;
 
   return (
-    <Row align="flex-start">
+    <Row gap="base" align="flex-start">
       <Pane {...view} lapIndex={0} chapters={left} isLeading />
       <Pane {...view} lapIndex={lapIndex} chapters={right} isLeading={left.length === 0} />
     </Row>

@@ -86,7 +86,9 @@ export function ConsumableScreen(): ReactElement {
       {({ car, shown }) => (
         <Screen>
           <Stack.Screen options={{ title: partName(strings, shown.part), headerRight }} />
-          <Text color="inkSoft">{joinFacts(partBrand(shown.part), carName(car))}</Text>
+          <Text color="inkSoft" numberOfLines={2}>
+            {joinFacts(partBrand(shown.part), carName(car))}
+          </Text>
           {'wear' in shown ? <OnTheCar {...shown} /> : <Replaced {...shown} />}
           <PastParts carId={car.id} sameJobAs={shown.part} />
         </Screen>

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -12,8 +13,12 @@ const TABS = [
   { route: 'settings', title: 'settings', icon: 'settings' },
 ] as const;
 
+/** The navigator's own 49 leaves too little room for Japanese labels. */
+const TAB_BAR_HEIGHT = 58;
+
 export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { tabs } = useStrings().common;
 
   return (
@@ -23,7 +28,8 @@ export function TabsLayout(): ReactElement {
         headerTitleStyle: { fontSize: typeSize.heading, fontWeight: '700' },
         headerRightContainerStyle: { paddingRight: space.tight },
         tabBarInactiveTintColor: colors.inkSoft,
-        tabBarStyle: { backgroundColor: colors.panel },
+        tabBarLabelStyle: { fontSize: typeSize.caption },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.panel },
       }}
     >
       {TABS.map(({ route, title, icon }) => (

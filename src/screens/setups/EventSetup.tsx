@@ -38,8 +38,8 @@ export function EventSetup({ eventId }: { eventId: string }): ReactElement | nul
     <Section title={setups.title}>
       <SheetSummary sheet={sheet} pressureUnit={pressureUnit} />
       <Pair>
-        <Button variant="secondary" label={setups.edit} onPress={edit} />
-        <Button variant="secondary" label={setups.compare.action} onPress={compare} />
+        <Button variant="secondary" size="small" label={setups.edit} onPress={edit} />
+        <Button variant="secondary" size="small" label={setups.compare.action} onPress={compare} />
       </Pair>
     </Section>
   );

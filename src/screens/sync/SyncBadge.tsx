@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip, Tappable } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useSyncStatus } from '../../hooks/sync/useSync';
+import { space } from '../../theme';
 import { SyncSheet } from './SyncSheet';
 
 const LOOKS = {
@@ -19,10 +21,14 @@ export function SyncBadge(): ReactElement {
 
   return (
     <>
-      <Tappable aria-label={label} onPress={() => setIsOpen(true)}>
+      <Tappable aria-label={label} onPress={() => setIsOpen(true)} style={styles.badge}>
         <Chip label={label} {...LOOKS[status]} />
       </Tappable>
       {isOpen && <SyncSheet onClose={() => setIsOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { paddingRight: space.tight },
+});

@@ -20,5 +20,20 @@ export function tap(page: Page, name: string | RegExp) {
 
 /** That text, on the screen in front. Screens further back stay in the page. */
 export function shown(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
+  const inFront = page.locator(':not([inert] *)');
+  return page.getByText(text).and(inFront).filter({ visible: true }).first();
+}
+
+export function fillIn(page: Page, label: string, text: string) {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function setInDevPanel(page: Page, setting: string, value: string) {
+  await tap(page, 'Dev panel');
+  await page.getByRole('radiogroup', { name: setting }).getByRole('radio', { name: value }).click();
+  await tap(page, 'Dev panel');
 }

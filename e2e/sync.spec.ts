@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addEvent, addTypedSession } from './logbook';
-import { shown, signIn, tap } from './preview';
+import { openTab, shown, signIn, tap } from './preview';
 
 const WITHIN_30_S = { timeout: 30_000 };
 
@@ -30,7 +30,7 @@ test('deleting the account leaves nothing to sign in to', async ({ page }) => {
   await page.goBack();
   await shown(page, 'Synced').waitFor();
 
-  await shown(page, 'Settings').click();
+  await openTab(page, 'Settings');
   await tap(page, 'Delete account and data');
   await tap(page, 'Delete everything');
   await tap(page, 'Sign in with Google');

@@ -1,5 +1,6 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { median } from 'simple-statistics';
-import { createUnwrapper, DAY_MS, HOUR_MS, parseIsoMs, unpackTimeMs } from '../logs/timeOfDay';
+import { createUnwrapper, parseIsoMs, unpackTimeMs } from '../logs/timeOfDay';
 import type { Column } from './columns';
 import type { CsvTable } from './csvTable';
 
@@ -27,9 +28,11 @@ export function clockOf(column: Column, table: CsvTable): Clock {
   const cells = table.sample.map((row) => row[column.index] ?? '').filter((cell) => cell.trim());
   if (mostMatch(cells, ISO_INSTANT)) return { countsFrom: 'epoch', readMs: parseIsoMs };
   if (mostMatch(cells, UNTIDY_ISO_INSTANT)) return { countsFrom: 'epoch', readMs: readUntidyMs };
-  if (mostMatch(cells, HOURS_MINUTES_SECONDS)) return wrapping('midnight', DAY_MS, readTimeOfDayMs);
+  if (mostMatch(cells, HOURS_MINUTES_SECONDS))
+    return wrapping('midnight', millisecondsInDay, readTimeOfDayMs);
   // A spreadsheet shows a time with a fraction as `57:02.7`, and saves it without its hour.
-  if (mostMatch(cells, MINUTES_SECONDS)) return wrapping('start', HOUR_MS, readMinutesMs);
+  if (mostMatch(cells, MINUTES_SECONDS))
+    return wrapping('start', millisecondsInHour, readMinutesMs);
   return numericClock(column, table, cells);
 }
 
@@ -59,7 +62,7 @@ function numericClock(column: Column, { readNumber, writer }: CsvTable, cells: s
     (!isInSeconds && looksPacked(column, cells)) ||
     (writer.packsTime && column.name === 'time')
   ) {
-    return wrapping('midnight', DAY_MS, (cell) => unpackTimeMs(readNumber(cell)));
+    return wrapping('midnight', millisecondsInDay, (cell) => unpackTimeMs(readNumber(cell)));
   }
   return scaled('start', 1000);
 }
@@ -89,7 +92,7 @@ function readUntidyMs(cell: string): number {
 function readTimeOfDayMs(cell: string): number {
   const [, hours, minutes, seconds, half] = HOURS_MINUTES_SECONDS.exec(cell) ?? [];
   const hoursOf24 = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
-  return hoursOf24 * HOUR_MS + toMs(minutes, seconds);
+  return hoursOf24 * millisecondsInHour + toMs(minutes, seconds);
 }
 
 function readMinutesMs(cell: string): number {

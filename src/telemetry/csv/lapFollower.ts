@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../logs/timeOfDay';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { CsvTable } from './csvTable';
 
 /** A clock that restarts reads less than this on a lap's first row. */
@@ -12,8 +12,8 @@ interface LapFollower {
 
 /** A clock written `1:58.4` has by now been taken to run on into the next hour or day. */
 function hasRestarted(lastClockMs: number, clockMs: number): boolean {
-  const hasLeapt = clockMs < lastClockMs || clockMs > lastClockMs + HOUR_MS / 2;
-  return hasLeapt && clockMs % HOUR_MS < JUST_STARTED_MS;
+  const hasLeapt = clockMs < lastClockMs || clockMs > lastClockMs + millisecondsInHour / 2;
+  return hasLeapt && clockMs % millisecondsInHour < JUST_STARTED_MS;
 }
 
 /** Follows the lap column. An empty cell leaves the lap as it was. */

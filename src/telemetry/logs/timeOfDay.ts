@@ -1,5 +1,5 @@
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+import { millisecondsInHour } from 'date-fns/constants';
+
 const CLOSE_MS = 60_000;
 
 /** NaN for the `2000-00-00T…` that a receiver writes before it locks, which Hermes would accept. */
@@ -15,7 +15,7 @@ export function unpackTimeMs(hhmmss: number): number {
   const hours = (hhmm - minutes) / 100;
   // Writers that round 59.999 up print a 60th second.
   if (hhmmss < 0 || hours > 24 || minutes > 59 || seconds > 60) return NaN;
-  return Math.round(hours * HOUR_MS + minutes * 60_000 + seconds * 1000);
+  return Math.round(hours * millisecondsInHour + minutes * 60_000 + seconds * 1000);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { parseNmeaSentence, type GGAPacket, type RMCPacket } from 'nmea-simple';
 import type { ByteSource } from '../../domain/byteSource';
 import type { Checkpoint } from '../../domain/longJob';
@@ -5,7 +6,7 @@ import { TraceBuilder, type RawFix } from '../../domain/traces/TraceBuilder';
 import { buildOrRefuse, loggerRecording } from '../logs/loggerRecording';
 import { readRows } from '../logs/readText';
 import { MPS_PER } from '../logs/speedUnits';
-import { createUnwrapper, DAY_MS, unpackTimeMs } from '../logs/timeOfDay';
+import { createUnwrapper, unpackTimeMs } from '../logs/timeOfDay';
 import type { Recording } from '../recording';
 
 const FIX_SENTENCE = /^[A-Z]{2}(RMC|GGA),/;
@@ -13,7 +14,7 @@ const TIME_STARTS_AT = 'GPRMC,'.length;
 
 export async function readNmea(file: ByteSource, checkpoint: Checkpoint): Promise<Recording> {
   const builder = new TraceBuilder();
-  const unwrap = createUnwrapper(DAY_MS);
+  const unwrap = createUnwrapper(millisecondsInDay);
   /** Held back until the time moves on, since an RMC and a GGA of one time are one fix. */
   let fix: RawFix | null = null;
   let firstMidnightMs = NaN;
@@ -33,7 +34,8 @@ export async function readNmea(file: ByteSource, checkpoint: Checkpoint): Promis
     }
     if (packet.sentenceId === 'GGA') return;
     fix.speedMps = packet.speedKnots * MPS_PER.knot;
-    firstMidnightMs ||= Math.round((packet.datetime.getTime() - timeMs) / DAY_MS) * DAY_MS;
+    firstMidnightMs ||=
+      Math.round((packet.datetime.getTime() - timeMs) / millisecondsInDay) * millisecondsInDay;
   }
 
   const { isCutOff } = await readRows(file, checkpoint, {

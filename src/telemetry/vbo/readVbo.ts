@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ByteSource } from '../../domain/byteSource';
 import type { Checkpoint } from '../../domain/longJob';
 import { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import { buildOrRefuse, loggerRecording } from '../logs/loggerRecording';
 import { readRows, type RowReader } from '../logs/readText';
 import { pathPerSpeed } from '../logs/speedUnits';
-import { createUnwrapper, DAY_MS, unpackTimeMs } from '../logs/timeOfDay';
+import { createUnwrapper, unpackTimeMs } from '../logs/timeOfDay';
 import type { Recording } from '../recording';
 import { vboStartMs } from './vboDate';
 import { readGate, VBOX_MINUTES, type PerDegree } from './vboGate';
@@ -48,7 +49,7 @@ function rowReader(
   const { time, lat, lon, speed, rpm, gLat, gLon } = header.columns;
   const hasG = writer.hasCarG && gLat >= 0 && gLon >= 0;
   const cellsNeeded = Math.max(time, lat, lon, speed, rpm, gLat, gLon) + 1;
-  const unwrap = createUnwrapper(DAY_MS);
+  const unwrap = createUnwrapper(millisecondsInDay);
 
   function read(row: string): void {
     // Nearly every row has single spaces, and that split is many times quicker.

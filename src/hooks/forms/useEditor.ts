@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useRef } from 'react';
 import type { z } from 'zod';
 import { refreshScreens } from '../../contexts/LogbookProvider';
@@ -11,6 +11,7 @@ import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
 
 interface EditorOptions<Typed extends FieldValues, Values, Result> {
   schema: z.ZodType<Values, Typed>;
+  /** Untouched fields follow it, so that saving doesn't undo what a sync brought meanwhile. */
   initial: NoInfer<Typed>;
   save(tx: Transaction, values: Values): Promise<Result>;
   /** Where to go once saved. Left out, the editor closes. */
@@ -35,7 +36,8 @@ export function useEditor<Typed extends FieldValues, Values, Result>({
   const queries = useQueryClient();
   const form = useForm<Typed, unknown, Values>({
     resolver: zodResolver(schema),
-    defaultValues: initial as DefaultValues<Typed>,
+    values: initial,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
   });
   const guard = useDiscardGuard(form.formState.isDirty);
   const hasBegunSaving = useRef(false);

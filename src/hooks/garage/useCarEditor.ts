@@ -19,10 +19,10 @@ export function useCarEditor(
   const editor = useEditor({
     schema: carSchema(strings),
     initial: {
-      make: opened?.make ?? '',
-      model: opened?.model ?? '',
-      year: String(opened?.year ?? ''),
-      nickname: opened?.nickname ?? '',
+      make: loaded?.make ?? '',
+      model: loaded?.model ?? '',
+      year: String(loaded?.year ?? ''),
+      nickname: loaded?.nickname ?? '',
       mods: opened?.mods.map(typedMod) ?? [],
     },
     save: (tx, values) => saveCar(tx, opened, values),

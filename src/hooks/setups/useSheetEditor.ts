@@ -15,7 +15,8 @@ export function useSheetEditor(eventId: string, loaded: OpenedSheet): SheetEdito
   const strings = useStrings();
   // A sync may change the pressure unit meanwhile, but the fields stay in the one they opened in.
   const [opened] = useState(loaded);
-  const { sheet, pressureUnit } = opened;
+  const { pressureUnit } = opened;
+  const { sheet } = loaded;
   const editor = useEditor({
     schema: sheetSchema(strings, pressureUnit),
     initial: typedSheet(sheet, pressureUnit),

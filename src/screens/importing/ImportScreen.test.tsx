@@ -85,9 +85,11 @@ it('saves a file without a date on the date that the driver picks', async () => 
 });
 
 it('warns of a file from far away, and still finds its laps', async () => {
-  const eventId = await givenEvent(phone.database);
+  await givenEvent(phone.database);
+  await choose(logOf(withDrift(fiveLaps, { northM: 80_000 })));
 
-  await choose(logOf(withDrift(fiveLaps, { northM: 80_000 })), `/import?eventId=${eventId}`);
+  await tap(/^Event/);
+  await tap(/Test Ring/, 'radio');
 
   expect(await screen.findByText('Recorded 80 km from Test Ring · Full')).toBeOnTheScreen();
   expect(screen.getByText(/^Lap 5/)).toBeOnTheScreen();

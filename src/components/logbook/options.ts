@@ -1,5 +1,7 @@
 import { carName, placeName } from '../../domain/names';
 import type { Car, Layout } from '../../domain/rows';
+import type { EventSummary } from '../../domain/summaries';
+import type { Strings } from '../../i18n';
 import type { Option } from '../ui';
 
 export function placeOptions(
@@ -13,4 +15,15 @@ export function placeOptions(
 
 export function carOptions(cars: readonly Car[]): Option<string>[] {
   return cars.map((car) => ({ value: car.id, label: carName(car) }));
+}
+
+export function eventOptions(
+  events: readonly EventSummary[],
+  { common }: Strings,
+): Option<string>[] {
+  return events.map((event) => ({
+    value: event.id,
+    label: `${placeName(event.trackName, event.layoutName)}, ${common.date(event.date)}`,
+    detail: event.carName ?? undefined,
+  }));
 }

@@ -9,7 +9,7 @@ import { listCars, type GarageCar } from '../../services/logbook/cars';
 import { deleteEvent } from '../../services/logbook/deleting';
 import { loadEvent } from '../../services/logbook/events';
 import { listPlaces, type Place } from '../../services/logbook/places';
-import { saveEvent } from '../../services/timing/retime';
+import { saveEvent } from '../../services/timing/moving';
 import { notesText, optionalName } from '../forms/fields';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { useDeleteAndLeave } from '../useDeleteAndLeave';

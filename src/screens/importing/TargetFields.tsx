@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { FormDate, FormSelect } from '../../components/forms';
-import { carOptions, placeOptions } from '../../components/logbook/options';
+import { carOptions, eventOptions, placeOptions } from '../../components/logbook/options';
 import { PlaceNameFields } from '../../components/logbook/PlaceNameFields';
 import { Column } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { placeName } from '../../domain/names';
 import type { ImportReview } from '../../hooks/importing/useImportReview';
 import type { Strings } from '../../i18n';
 import type { ImportDraft } from '../../services/importing/prepareImport';
@@ -57,11 +56,7 @@ export function TargetFields(props: TargetFieldsProps): ReactElement {
   const strings = useStrings();
   const { target } = strings.importing;
   const isNewEvent = props.review.values.eventId === null;
-  const events = props.draft.events.map((event) => ({
-    value: event.id,
-    label: `${placeName(event.trackName, event.layoutName)}, ${strings.common.date(event.date)}`,
-    detail: event.carName ?? undefined,
-  }));
+  const events = eventOptions(props.draft.events, strings);
 
   return (
     <Column gap="base">

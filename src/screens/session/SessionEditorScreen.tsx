@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { EditorScreen, FormChoices, FormNotes } from '../../components/forms';
+import { EditorScreen, FormChoices, FormNotes, FormSelect } from '../../components/forms';
+import { eventOptions } from '../../components/logbook/options';
 import { Loaded, optionsOf } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { Session } from '../../domain/rows';
@@ -7,7 +8,8 @@ import { useSessionDetail } from '../../hooks/session/useSessionDetail';
 import { useSessionEditor } from '../../hooks/session/useSessionEditor';
 
 function SessionEditor({ edited }: { edited: Session }): ReactElement {
-  const { common, session } = useStrings();
+  const strings = useStrings();
+  const { common, session } = strings;
   const editor = useSessionEditor(edited);
   const { control } = editor.form;
   const conditions = [
@@ -24,6 +26,14 @@ function SessionEditor({ edited }: { edited: Session }): ReactElement {
         options={conditions}
       />
       <FormNotes control={control} name="notes" />
+      {editor.events.length > 1 && (
+        <FormSelect
+          control={control}
+          name="eventId"
+          label={session.event}
+          options={eventOptions(editor.events, strings)}
+        />
+      )}
     </EditorScreen>
   );
 }

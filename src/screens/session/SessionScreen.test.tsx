@@ -166,13 +166,30 @@ describe('video', () => {
 it('saves conditions and notes', async () => {
   await open(await logSession([90]));
 
-  await tap('Conditions and notes');
+  await tap('Edit session');
   await tap('Wet', 'radio');
   await fillIn('Notes', 'Puddle at the hairpin');
   await tap('Save');
 
   expect(await screen.findByText('Puddle at the hairpin')).toBeOnTheScreen();
   expect(screen.getByText('Wet')).toBeOnTheScreen();
+});
+
+it('moves a session to another event', async () => {
+  const { database } = phone;
+  const layoutId = await givenLayout(database, { trackName: 'Hill Park' });
+  const eventId = await givenEvent(database, { layoutId });
+  const sessionId = await logSession([90]);
+  await open(sessionId);
+
+  await tap('Edit session');
+  await tap(/^Event/);
+  await tap(/Hill Park/, 'radio');
+  await tap('Save');
+
+  await waitFor(async () =>
+    expect(await getRow(database, 'sessions', sessionId)).toMatchObject({ eventId }),
+  );
 });
 
 it('asks for a line when the layout has none', async () => {

@@ -13,15 +13,12 @@ import { dateAtTrack } from '../../domain/trackDate';
 import type { Recording } from '../../telemetry/recording';
 import type { Reader } from '../database/schema';
 import { listCars, type GarageCar } from '../logbook/cars';
-import { listNewestEvents, loadEvent } from '../logbook/events';
+import { listEventsToOffer } from '../logbook/events';
 import { listPlaces, type Place } from '../logbook/places';
 import { findSameRun, type SameRun } from './findSameRun';
 import type { TimedFile } from './lookalikes';
 import { readPicked, releasePicked } from './pickedFiles';
 import { placesNear, suggestEventId, unlessElsewhere, type ImportTarget } from './target';
-
-/** An older event is reached by giving a new one its track, date and car. */
-const EVENTS_OFFERED = 30;
 
 export interface ImportRequest {
   picked: readonly PickedFile[];
@@ -58,19 +55,6 @@ function timeFile({ trace, startedAtMs }: Recording, line: TimingLine | null): T
   const laps = line ? cutLaps(trace, line, { lengthM: null, isImported: true }) : [];
   const date = startedAtMs === null ? null : dateAtTrack(startedAtMs, trace);
   return { trace, laps: timedLapsOf(laps), startedAtMs, date };
-}
-
-async function listEventsToOffer(
-  reader: Reader,
-  suggestedIds: readonly (string | null)[],
-): Promise<EventSummary[]> {
-  const events = await listNewestEvents(reader, EVENTS_OFFERED);
-  for (const id of suggestedIds) {
-    if (id === null || events.some((event) => event.id === id)) continue;
-    const older = await loadEvent(reader, id);
-    if (older) events.unshift(older);
-  }
-  return events;
 }
 
 async function draftOf(

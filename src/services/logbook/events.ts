@@ -2,6 +2,8 @@ import { carName } from '../../domain/names';
 import type { EventDetail, EventSummary, SessionSummary } from '../../domain/summaries';
 import type { Reader } from '../database/schema';
 
+const EVENTS_OFFERED = 30;
+
 async function summarise(
   { query }: Reader,
   { count, id }: { count: number; id?: string },
@@ -66,4 +68,18 @@ function listSessions({ query }: Reader, eventId: string): Promise<SessionSummar
 export async function loadEvent(reader: Reader, id: string): Promise<EventDetail | null> {
   const [event] = await summarise(reader, { count: 1, id });
   return event ? { ...event, sessions: await listSessions(reader, id) } : null;
+}
+
+/** The events that a session can be put in: the newest, and these however old they are. */
+export async function listEventsToOffer(
+  reader: Reader,
+  suggestedIds: readonly (string | null)[],
+): Promise<EventSummary[]> {
+  const events = await listNewestEvents(reader, EVENTS_OFFERED);
+  for (const id of suggestedIds) {
+    if (id === null || events.some((event) => event.id === id)) continue;
+    const older = await loadEvent(reader, id);
+    if (older) events.unshift(older);
+  }
+  return events;
 }

@@ -8,7 +8,8 @@ import { lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Database } from '../database/database';
 import { getRow } from '../database/rows';
 import { listLaps, setLapValid } from '../logbook/laps';
-import { moveLayoutLine, saveEvent } from './retime';
+import { editSession, saveEvent } from './moving';
+import { moveLayoutLine } from './retime';
 
 let database: Database;
 let layoutId: string;
@@ -81,6 +82,17 @@ it('times an event’s sessions on the line of the layout that it is moved to', 
 
   await database.write((tx) =>
     saveEvent(tx, { id: eventId, date: '2027-05-15', layoutId: otherLayoutId }),
+  );
+
+  expect(await secondsOf(sessionId)).toEqual([100, 90, 90]);
+});
+
+it('times a session on the line of the event that it is moved to', async () => {
+  const otherLayoutId = await givenLayout(database, { line: lineAt(0.5) });
+  const otherEventId = await givenEvent(database, { layoutId: otherLayoutId });
+
+  await database.write((tx) =>
+    editSession(tx, sessionId, { eventId: otherEventId, conditions: null, notes: '' }),
   );
 
   expect(await secondsOf(sessionId)).toEqual([100, 90, 90]);

@@ -1,11 +1,10 @@
 import { cutLaps } from '../../domain/laps/cutLaps';
 import { timedLapsOf } from '../../domain/laps/lap';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
-import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
+import { lineColumns, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
-import { editRow, getRow, saveRows, type Draft } from '../database/rows';
+import { editRow, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
-import { loadEvent } from '../logbook/events';
 import { timeSession } from '../logbook/sessions';
 import { loadTrace } from '../logbook/traces';
 
@@ -24,7 +23,7 @@ export async function listTracedSessions({ query }: Reader, layoutId: string): P
 }
 
 /** A session that would be left without laps, such as one from another track, keeps those it has. */
-async function retime(
+export async function retime(
   tx: Transaction,
   sessionIds: readonly string[],
   line: TimingLine,
@@ -50,15 +49,4 @@ export async function moveLayoutLine(
 ): Promise<void> {
   await editRow(tx, 'layouts', layoutId, lineColumns(line));
   await retime(tx, await listTracedSessions(tx, layoutId), line, options);
-}
-
-/** Saves an event. Moved to another layout, its sessions are timed on that layout's line. */
-export async function saveEvent(tx: Transaction, event: Draft<'events'>): Promise<void> {
-  const before = await loadEvent(tx, event.id);
-  await saveRows(tx, 'events', [event]);
-  if (!before || before.layoutId === event.layoutId) return;
-
-  const line = lineOf(await getRow(tx, 'layouts', event.layoutId));
-  const sessionIds = before.sessions.map(({ id }) => id);
-  if (line) await retime(tx, sessionIds, line);
 }

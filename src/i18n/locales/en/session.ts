@@ -1,7 +1,8 @@
 export const session = {
   title: (time: string): string => `${time} session`,
   typedTitle: 'Session',
-  editTitle: 'Conditions and notes',
+  editTitle: 'Edit session',
+  event: 'Event',
   conditionsUnset: 'Not set',
 
   bestAverage: (count: number): string => `Best-${count} average`,

@@ -3,7 +3,8 @@ import type { session as english } from '../en/session';
 export const session: typeof english = {
   title: (time) => `${time} のセッション`,
   typedTitle: 'セッション',
-  editTitle: '路面とメモ',
+  editTitle: 'セッションを編集',
+  event: '走行会',
   conditionsUnset: '未設定',
 
   bestAverage: (count) => `ベスト${count}周の平均`,

@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
@@ -8,9 +9,10 @@ import { countedSessionIds, givenEvent, givenSession } from '../../../test/logbo
 import { offlinePhone, type TestPhone } from '../../../test/testPhone';
 import type { ByteSource } from '../../domain/byteSource';
 import { middayOf } from '../../domain/calendar';
+import { deletionTime, editRow } from '../database/rows';
 import { deleteSession } from '../logbook/deleting';
 import { findSameRunOn } from './findSameRun';
-import { countThisTiming } from './sameRun';
+import { countThisTiming, recountStrandedRuns } from './sameRun';
 
 const LAP_SECONDS = [95, 92, 90.5, 93, 97, 91.5, 89, 94];
 const run = driveLaps(LAP_SECONDS, { rateHz: 5 });
@@ -207,4 +209,30 @@ it('counts a file that gave way to a recording, once that ends without a positio
   await phone.services.recorder.stop();
 
   expect(await countedIds()).toEqual(new Set([fileId]));
+});
+
+it('leaves every timing counted or behind one that is, however phones have tangled them', () => {
+  const anyTiming = fc.record({ givesWayTo: fc.nat(5), isDeleted: fc.boolean() });
+  const anyTangle = fc.array(anyTiming, { minLength: 5, maxLength: 5 });
+
+  return fc.assert(
+    fc.asyncProperty(anyTangle, async (timings) => {
+      const { database } = phone;
+      const ids = await Promise.all(timings.map(() => givenSession(database, eventId, [90])));
+      await database.write(async (tx) => {
+        for (const [index, { givesWayTo, isDeleted }] of timings.entries()) {
+          const deletedAt = isDeleted ? deletionTime(tx) : null;
+          await editRow(tx, 'sessions', ids[index]!, { supersededBy: ids[givesWayTo], deletedAt });
+        }
+      });
+
+      await database.write(recountStrandedRuns);
+
+      const shown = await database.query.selectFrom('shownSessions').selectAll().execute();
+      expect(new Set(shown.map(({ id, supersededBy }) => supersededBy ?? id))).toEqual(
+        await countedIds(),
+      );
+    }),
+    { seed: 4, numRuns: 100 },
+  );
 });

@@ -4,6 +4,15 @@ export function carName(car: Pick<Car, 'make' | 'model' | 'nickname'>): string {
   return car.nickname || `${car.make} ${car.model}`.trim();
 }
 
+/** For an event's row, whose car columns are all null when it has no car. */
+export function carNameIfAny({
+  make,
+  model,
+  nickname,
+}: Record<'make' | 'model' | 'nickname', string | null>): string | null {
+  return make === null || model === null ? null : carName({ make, model, nickname });
+}
+
 /** `14 Jun 2026 · MX-5 · 12 laps`. A fact that is missing or empty is left out. */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');

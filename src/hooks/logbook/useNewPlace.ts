@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
-import { ensurePlace } from '../../services/logbook/tracks';
+import { ensurePlace } from '../../services/logbook/places';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { placeNameFields, type PlaceNames } from './placeNameFields';
 

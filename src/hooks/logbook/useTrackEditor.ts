@@ -5,8 +5,14 @@ import { isSameName, placeName } from '../../domain/names';
 import { lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Strings } from '../../i18n';
 import { deleteLayout, deleteTrack } from '../../services/logbook/deleting';
-import { listPlaces, type NewPlace, type Place } from '../../services/logbook/places';
-import { editPlace, ensurePlace, findTracedSessionId } from '../../services/logbook/tracks';
+import {
+  editPlace,
+  ensurePlace,
+  listPlaces,
+  type NewPlace,
+  type Place,
+} from '../../services/logbook/places';
+import { findTracedSessionId } from '../../services/logbook/tracks';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { useLogbookQuery } from '../useLogbookQuery';

@@ -5,7 +5,7 @@ import { openApp } from '../../../test/openApp';
 import { offlinePhone, type TestPhone } from '../../../test/testPhone';
 import type { Conditions } from '../../domain/rows';
 import { getRow } from '../../services/database/rows';
-import { ensurePlace } from '../../services/logbook/tracks';
+import { ensurePlace } from '../../services/logbook/places';
 
 let phone: TestPhone;
 let layoutId: string;

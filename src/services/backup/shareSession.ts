@@ -5,6 +5,7 @@ import { lineOf } from '../../domain/timingLine';
 import { writeVbo } from '../../telemetry/vbo/writeVbo';
 import { getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
+import { placeOfEvent } from '../logbook/places';
 import { loadTrace } from '../logbook/traces';
 import { shareFile } from './shareFile';
 
@@ -22,15 +23,14 @@ export async function shareSession(
   if (!trace) throw new Error(`Session ${sessionId} has no trace on this phone.`);
   const session = await getRow(reader, 'sessions', sessionId);
   const event = await getRow(reader, 'events', session.eventId);
-  const layout = await getRow(reader, 'layouts', event.layoutId);
-  const track = await getRow(reader, 'tracks', layout.trackId);
+  const place = await placeOfEvent(reader, event.id);
 
   const startedAtMs = Date.parse(session.startedAt);
-  const trackName = [...track.name].slice(0, TRACK_NAME_CHARACTERS).join('');
+  const trackName = [...place.trackName].slice(0, TRACK_NAME_CHARACTERS).join('');
   const name = `${event.date} ${lightFormat(startedAtMs, 'HHmm')} ${trackName}.vbo`;
   const checkpoint = createCheckpoint(options);
   await shareFile(files, { name, mimeType: 'application/octet-stream' }, async (write) => {
-    for (const text of writeVbo({ trace, startedAtMs, line: lineOf(layout) })) {
+    for (const text of writeVbo({ trace, startedAtMs, line: lineOf(place) })) {
       await write(new TextEncoder().encode(text));
       await checkpoint(0);
     }

@@ -5,8 +5,7 @@ import type { Transaction } from '../database/database';
 import { getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { ensureEventOfDay } from '../logbook/eventOfDay';
-import type { Place } from '../logbook/places';
-import { ensurePlace } from '../logbook/tracks';
+import { ensurePlace, type Place } from '../logbook/places';
 
 /** The event that an import goes into. */
 export interface ImportTarget {

@@ -1,4 +1,4 @@
-import { carName } from '../../domain/names';
+import { carNameIfAny } from '../../domain/names';
 import type { EventDetail, EventSummary, SessionSummary } from '../../domain/summaries';
 import type { Reader } from '../database/schema';
 
@@ -33,7 +33,7 @@ async function summarise(
 
   return rows.map(({ make, model, nickname, fastestEventId, ...event }) => ({
     ...event,
-    carName: make === null || model === null ? null : carName({ make, model, nickname }),
+    carName: carNameIfAny({ make, model, nickname }),
     lapCount: event.lapCount ?? 0,
     drivenMs: event.drivenMs ?? 0,
     isPersonalBest: fastestEventId === event.id,

@@ -1,7 +1,8 @@
+import { isSameName } from '../../domain/names';
 import type { Layout } from '../../domain/rows';
 import { lineColumns, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
-import { saveRows } from '../database/rows';
+import { editRow, getRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
 
 /** A layout with its track's name: where an event happens. */
@@ -18,10 +19,25 @@ export function listPlaces({ query }: Reader): Promise<Place[]> {
     .execute();
 }
 
+export async function placeOfEvent(reader: Reader, eventId: string): Promise<Place> {
+  const { layoutId } = await getRow(reader, 'events', eventId);
+  const layout = await getRow(reader, 'layouts', layoutId);
+  const track = await getRow(reader, 'tracks', layout.trackId);
+  return { ...layout, trackName: track.name };
+}
+
 export interface NewPlace {
   trackName: string;
   layoutName: string;
   line: TimingLine | null;
+}
+
+async function addLayout(tx: Transaction, trackId: string, place: NewPlace): Promise<string> {
+  const id = tx.newId();
+  await saveRows(tx, 'layouts', [
+    { id, trackId, name: place.layoutName, ...lineColumns(place.line) },
+  ]);
+  return id;
 }
 
 /** Adds a track with its first layout, and gives the layout's id. */
@@ -31,8 +47,28 @@ export async function addPlace(tx: Transaction, place: NewPlace): Promise<string
     name: place.trackName,
     createdAt: new Date(tx.nowMs).toISOString(),
   };
-  const layout = { id: tx.newId(), trackId: track.id, name: place.layoutName };
   await saveRows(tx, 'tracks', [track]);
-  await saveRows(tx, 'layouts', [{ ...layout, ...lineColumns(place.line) }]);
-  return layout.id;
+  return addLayout(tx, track.id, place);
+}
+
+/** The id of the layout with these names. The layout, and its track too, is added if need be. */
+export async function ensurePlace(tx: Transaction, place: NewPlace): Promise<string> {
+  const atTrack = (await listPlaces(tx)).filter(({ trackName }) =>
+    isSameName(trackName, place.trackName),
+  );
+  if (!atTrack[0]) return addPlace(tx, place);
+  const existing = atTrack.find(({ name }) => isSameName(name, place.layoutName));
+  return existing?.id ?? addLayout(tx, atTrack[0].trackId, place);
+}
+
+/** Renames a layout and its track. The line stays as it is unless one is given. */
+export async function editPlace(
+  tx: Transaction,
+  place: Place,
+  { trackName, layoutName, line }: Omit<NewPlace, 'line'> & { line?: TimingLine | null },
+): Promise<void> {
+  if (trackName !== place.trackName)
+    await editRow(tx, 'tracks', place.trackId, { name: trackName });
+  const lineChange = line === undefined ? {} : lineColumns(line);
+  await editRow(tx, 'layouts', place.id, { name: layoutName, ...lineChange });
 }

@@ -9,6 +9,7 @@ import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
 import { amendRow, getRow, saveRows, type Draft } from '../database/rows';
 import { listLaps, replaceLaps, typedLaps } from './laps';
+import { placeOfEvent } from './places';
 import { storeTrace } from './traces';
 
 /** A layout's length is learnt again when a session measures it this much off. */
@@ -50,8 +51,7 @@ export async function timeSession(
   { trace, line }: TracedTiming,
 ): Promise<void> {
   const session = await getRow(tx, 'sessions', sessionId);
-  const event = await getRow(tx, 'events', session.eventId);
-  const layout = await getRow(tx, 'layouts', event.layoutId);
+  const layout = await placeOfEvent(tx, session.eventId);
   const isAtLayout = !isElsewhere(trace, layout);
   const rules = {
     lengthM: isAtLayout ? layout.lengthM : null,

@@ -10,7 +10,7 @@ import type { Database } from '../database/database';
 import { deletionTime, editRow, getRow } from '../database/rows';
 import { deleteSession, deleteTrack } from '../logbook/deleting';
 import { listLaps, setLapValid } from '../logbook/laps';
-import { ensurePlace } from '../logbook/tracks';
+import { ensurePlace } from '../logbook/places';
 import { loadTrackProgress } from './trackProgress';
 
 let database: Database;

@@ -1,6 +1,5 @@
 import { calendarDateOf } from '../../domain/calendar';
 import { placeName } from '../../domain/names';
-import type { Layout } from '../../domain/rows';
 import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
@@ -9,9 +8,8 @@ import type { Reader } from '../database/schema';
 import { recountStrandedRuns } from '../importing/sameRun';
 import { deleteTrack } from '../logbook/deleting';
 import { ensureEventOfDay } from '../logbook/eventOfDay';
-import { addPlace } from '../logbook/places';
+import { addPlace, ensurePlace, placeOfEvent } from '../logbook/places';
 import { saveSession } from '../logbook/sessions';
-import { ensurePlace } from '../logbook/tracks';
 import type { Destination } from './destination';
 import { BLANK_MEMO, writeMemo, type Memo } from './journal';
 
@@ -67,14 +65,9 @@ async function ensureEvent(tx: Transaction, destination: Destination): Promise<s
   return ensureEventOfDay(tx, { layoutId, date, carId: destination.carId });
 }
 
-async function layoutOfEvent(tx: Transaction, eventId: string): Promise<Layout> {
-  const event = await getRow(tx, 'events', eventId);
-  return getRow(tx, 'layouts', event.layoutId);
-}
-
 export async function beginSession(tx: Transaction, destination: Destination): Promise<void> {
   const eventId = await ensureEvent(tx, destination);
-  const { trackId } = await layoutOfEvent(tx, eventId);
+  const { trackId } = await placeOfEvent(tx, eventId);
   const startedAt = new Date(tx.nowMs).toISOString();
   await saveRows(tx, 'sessions', [
     { id: tx.newId(), eventId, source: 'live', startedAt, state: 'recording' },
@@ -137,7 +130,7 @@ export async function finaliseSession(
   // Going first, this frees more room than the trace needs, which matters on a full disk.
   await tx.query.deleteFrom('liveFixes').where('sessionId', '=', sessionId).execute();
   const session = await getRow(tx, 'sessions', sessionId);
-  const layout = await layoutOfEvent(tx, session.eventId);
+  const layout = await placeOfEvent(tx, session.eventId);
   const line = lineOf(layout) ?? provisionalLine;
   const isLineProvisional = line !== null && line === provisionalLine;
   if (isLineProvisional) await amendRow(tx, 'layouts', layout.id, lineColumns(line));

@@ -1,4 +1,4 @@
-import { carName, placeName } from '../../domain/names';
+import { carNameIfAny, placeName } from '../../domain/names';
 import { nearestTo } from '../../domain/setups/rivals';
 import { BLANK_SHEET, type Sheet, type SheetEvent } from '../../domain/setups/sheet';
 import type { PressureUnit } from '../../domain/units';
@@ -40,7 +40,7 @@ export async function listSheetEvents({ query }: Reader, carId?: string): Promis
     layoutId: row.layoutId,
     place: placeName(row.trackName, row.layoutName),
     carId: row.carId,
-    carName: make === null || model === null ? null : carName({ make, model, nickname }),
+    carName: carNameIfAny({ make, model, nickname }),
     lapCount: lapCount ?? 0,
     bestLapMs: row.bestLapMs,
     averageLapMs: drivenMs === null || lapCount === null ? null : drivenMs / lapCount,

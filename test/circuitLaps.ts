@@ -3,13 +3,14 @@ import { CIRCUITS } from '../dev/simulation/circuits';
 import { simulateStint, type StintOptions } from '../dev/simulation/stint';
 import type { TracedLap } from '../src/domain/analysis/tracedLap';
 import { cutLaps } from '../src/domain/laps/cutLaps';
+import { isTimed } from '../src/domain/laps/lap';
 import type { TimingLine } from '../src/domain/timingLine';
 import type { Trace } from '../src/domain/traces/trace';
 
 /** A live recording's laps from line to line, each with the trace. */
 export function timedLaps(trace: Trace, line: TimingLine) {
   const laps = cutLaps(trace, line, { lengthM: null, isImported: false });
-  return laps.filter((lap) => lap.number > 0).map((lap) => ({ ...lap, trace }));
+  return laps.filter(isTimed).map((lap) => ({ ...lap, trace }));
 }
 
 /** One flying lap of an invented circuit. The same options give the same lap. */

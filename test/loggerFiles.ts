@@ -1,5 +1,6 @@
 import type { GeoPoint } from '../src/domain/geo';
 import { cutLaps } from '../src/domain/laps/cutLaps';
+import { isTimed } from '../src/domain/laps/lap';
 import type { TimingLine } from '../src/domain/timingLine';
 import { readRecording } from '../src/telemetry/readRecording';
 import type { Recording } from '../src/telemetry/recording';
@@ -27,7 +28,7 @@ export function lapTimesMs(
   line: TimingLine | null = startFinish,
 ) {
   const laps = line ? cutLaps(trace, line, { lengthM: null, isImported: true }) : [];
-  return laps.filter((lap) => lap.number > 0).map((lap) => lap.timeMs);
+  return laps.filter(isTimed).map((lap) => lap.timeMs);
 }
 
 export function isoTime({ tMs }: DrivenFix, startedAtMs = STARTED_AT_MS) {

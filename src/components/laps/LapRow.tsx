@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatSectorTime, type SectorTimesMs } from '../../domain/analysis/sectors';
+import { isTimed } from '../../domain/laps/lap';
 import { formatGap, formatLapTime } from '../../domain/lapTime';
 import type { Lap } from '../../domain/rows';
 import { corner, space } from '../../theme';
@@ -103,7 +104,7 @@ export function LapListHeading({ laps }: { laps: readonly Lap[] }): ReactElement
   return (
     <Row align="baseline">
       <Text role="heading" variant="lead" style={styles.heading}>
-        {common.lapCount(laps.filter((lap) => lap.number > 0).length)}
+        {common.lapCount(laps.filter(isTimed).length)}
       </Text>
       <Text aria-hidden variant="caption" color="inkSoft" isCentred style={styles.toggle}>
         {session.valid}

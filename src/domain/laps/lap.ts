@@ -17,9 +17,13 @@ export function endMsOf(lap: LapSpan): number {
   return lap.startMs + lap.timeMs;
 }
 
-/** The laps from line to line: all but the out-lap. */
+/** Whether a lap runs from line to line, as all but the out-lap do. */
+export function isTimed(lap: { number: number }): boolean {
+  return lap.number > 0;
+}
+
 export function timedLapsOf<AnyLap extends { number: number }>(laps: readonly AnyLap[]): AnyLap[] {
-  return laps.filter((lap) => lap.number > 0);
+  return laps.filter(isTimed);
 }
 
 /** The earlier one wins a tie. */

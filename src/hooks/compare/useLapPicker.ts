@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { LoggedLap } from '../../domain/analysis/loggedLap';
+import { isTimed } from '../../domain/laps/lap';
 import type { ChosenLaps } from '../../services/analysis/chosenLaps';
 import {
   listTracedLaps,
@@ -40,7 +41,7 @@ export function useLapPicker({ layoutId, laps }: ChosenLaps): LapPicking {
     sessions,
     loadMore,
     openSessionId,
-    openLaps: lapsRead.filter((lap) => lap.sessionId === openSessionId && lap.number > 0),
+    openLaps: lapsRead.filter((lap) => lap.sessionId === openSessionId && isTimed(lap)),
     toggleSession: (sessionId) => setOpenedId(sessionId === openSessionId ? null : sessionId),
     picked,
     isPicked,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { LapAnalysis } from '../../domain/analysis/analyseLaps';
 import { bestFirst, bestLapOf, type LoggedLap } from '../../domain/analysis/loggedLap';
 import { optimalLapOf, type OptimalLap } from '../../domain/analysis/sectors';
+import { isTimed } from '../../domain/laps/lap';
 import type { Lap } from '../../domain/rows';
 import type { SectorsByLapId } from '../../services/analysis/lapAnalyst';
 import type { SessionDetail } from '../../services/analysis/sessionDetail';
@@ -38,7 +39,7 @@ export function useSessionLaps({ session, laps, traced, fastestLap }: SessionDet
   const validSectors = laps.filter((lap) => lap.valid).map((lap) => sectors?.get(lap.id) ?? null);
 
   function compareWith(rival: LoggedLap | null): void {
-    const pair = [rival, chosenLap].filter((lap) => !!lap).filter((lap) => lap.number > 0);
+    const pair = [rival, chosenLap].filter((lap) => !!lap).filter(isTimed);
     const lapIds = bestFirst(pair).map((lap) => lap.id);
     const params = { layoutId: session.layoutId, laps: lapIds.join() };
     router.push({ pathname: '/compare', params });

@@ -5,6 +5,7 @@ import { LapListHeading } from '../../components/laps/LapRow';
 import { SessionStats } from '../../components/laps/SessionStats';
 import { Button, Chip, Column, Row, Tappable, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
+import { isTimed } from '../../domain/laps/lap';
 import { placeName } from '../../domain/names';
 import { useSessionActions } from '../../hooks/session/useSessionActions';
 import type { SessionLaps } from '../../hooks/session/useSessionLaps';
@@ -21,7 +22,7 @@ export function SessionSummary({ detail, laps }: SessionSummaryProps): ReactElem
   const { common, session: text } = useStrings();
   const { session, fastestLap } = detail;
   const { editNotes } = useSessionActions(session);
-  const hasTimedLaps = detail.laps.some((lap) => lap.number > 0);
+  const hasTimedLaps = detail.laps.some(isTimed);
   const isPersonalBest = !session.supersededBy && laps.bestLap?.timeMs === detail.personalBestMs;
 
   return (

@@ -3,6 +3,7 @@ import { bestLapOf, type LoggedLap } from '../../domain/analysis/loggedLap';
 import { type SectorTimesMs, sectorTimesMs } from '../../domain/analysis/sectors';
 import type { TracedLap } from '../../domain/analysis/tracedLap';
 import { type TrackGuide, trackGuideOf } from '../../domain/analysis/trackGuide';
+import { isTimed } from '../../domain/laps/lap';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
 import type { Reader } from '../database/schema';
 import { loadTrace } from '../logbook/traces';
@@ -63,7 +64,7 @@ export function createLapAnalyst(reader: Reader): LapAnalyst {
       const { course } = await guideFor(bestLapOf(laps) ?? laps.at(-1)!, guideLap);
       const checkpoint = createCheckpoint(options);
       const sectors: SectorsByLapId = new Map();
-      for (const lap of laps.filter(({ number }) => number > 0)) {
+      for (const lap of laps.filter(isTimed)) {
         sectors.set(lap.id, sectorTimesMs(course, await withTrace(lap)));
         await checkpoint(sectors.size / laps.length);
       }

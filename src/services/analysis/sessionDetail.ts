@@ -1,6 +1,10 @@
 import type { Lap, Session } from '../../domain/rows';
+import { lineOf } from '../../domain/timingLine';
+import { findUndeleted, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';
+import { placeOfEvent } from '../logbook/places';
+import { hasTrace } from '../logbook/traces';
 import type { GuidedLaps } from './lapAnalyst';
 import {
   type FastestLap,
@@ -32,27 +36,16 @@ export async function loadSessionDetail(
   reader: Reader,
   sessionId: string,
 ): Promise<SessionDetail | null> {
-  const found = await reader.query
-    .selectFrom('shownSessions as sessions')
-    .innerJoin('events', 'events.id', 'sessions.eventId')
-    .innerJoin('layouts', 'layouts.id', 'events.layoutId')
-    .innerJoin('tracks', 'tracks.id', 'layouts.trackId')
-    .leftJoin('traceChunks', 'traceChunks.sessionId', 'sessions.id')
-    .selectAll('sessions')
-    .select(['date', 'layoutId', 'layouts.name as layoutName', 'tracks.name as trackName'])
-    .select(['sfLat1', 'traceChunks.position as traceChunk'])
-    .where('sessions.id', '=', sessionId)
-    .limit(1)
-    .executeTakeFirst();
-  if (!found) return null;
+  const session = await findUndeleted(reader, 'sessions', sessionId);
+  if (!session) return null;
 
-  const { sfLat1, traceChunk, ...session } = found;
-  const { layoutId } = session;
+  const { date, layoutId } = await getRow(reader, 'events', session.eventId);
+  const place = await placeOfEvent(reader, session.eventId);
   return {
-    session,
+    session: { ...session, date, layoutId, layoutName: place.name, trackName: place.trackName },
     laps: await listLaps(reader, sessionId),
-    layoutHasLine: sfLat1 !== null,
-    hasTrace: traceChunk !== null,
+    layoutHasLine: lineOf(place) !== null,
+    hasTrace: await hasTrace(reader, sessionId),
     personalBestMs: await personalBestMsAt(reader, layoutId),
     traced: {
       laps: await listTracedLaps(reader, layoutId, sessionId),

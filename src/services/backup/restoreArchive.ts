@@ -2,9 +2,10 @@ import type { Restored } from '../../domain/backup/archive';
 import { createProgress, type JobOptions } from '../../domain/longJob';
 import type { Rows, TableName } from '../../domain/rows';
 import type { Database, Transaction } from '../database/database';
-import { queueRows, storedVersions, storeRows } from '../database/rows';
+import { findUndeleted, queueRows, storedVersions, storeRows } from '../database/rows';
 import { countRunsOnce } from '../importing/countOnce';
 import { recountStrandedRuns } from '../importing/sameRun';
+import { hasTrace } from '../logbook/traces';
 import { readArchivedRows, readArchivedTrace } from './archiveEntries';
 import { longWrite } from './longWrite';
 import type { Archive } from './openArchive';
@@ -26,15 +27,9 @@ async function mergeRows(
   return newer;
 }
 
-async function isShownWithoutTrace({ query }: Transaction, sessionId: string): Promise<boolean> {
-  const chunks = query.selectFrom('traceChunks').select('position');
-  const session = await query
-    .selectFrom('shownSessions')
-    .select('id')
-    .where('id', '=', sessionId)
-    .where(({ not, exists }) => not(exists(chunks.where('sessionId', '=', sessionId))))
-    .executeTakeFirst();
-  return session !== undefined;
+async function isShownWithoutTrace(tx: Transaction, sessionId: string): Promise<boolean> {
+  const session = await findUndeleted(tx, 'sessions', sessionId);
+  return session !== null && !(await hasTrace(tx, sessionId));
 }
 
 /** Merges an archive into the logbook, whole or not at all. */

@@ -1,5 +1,6 @@
 import { fitOf, isElsewhere, type LayoutFit } from '../../domain/laps/layoutFit';
 import type { Checkpoint } from '../../domain/longJob';
+import { lineOf } from '../../domain/timingLine';
 import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
 import { getRow } from '../database/rows';
@@ -60,7 +61,7 @@ export async function suggestEventId(
   const events = await query
     .selectFrom('shownEvents as events')
     .innerJoin('layouts', 'layouts.id', 'events.layoutId')
-    .select(['events.id', 'layoutId', 'sfLat1'])
+    .select(['events.id', 'layoutId', 'sfLat1', 'sfLon1', 'sfLat2', 'sfLon2'])
     .where('date', '=', date)
     .execute();
   const [atTrack] = nearby.flatMap(({ place }) =>
@@ -69,7 +70,7 @@ export async function suggestEventId(
   if (atTrack) return atTrack.id;
   // A guessed date says less of where the car was than a known track's line does.
   if (isGuess && nearby.length > 0) return null;
-  return events.find((event) => event.sfLat1 === null)?.id ?? null;
+  return events.find((event) => lineOf(event) === null)?.id ?? null;
 }
 
 /** The target's event id. The event, and its track too, is added if need be. */

@@ -12,6 +12,16 @@ export async function storeTrace(tx: Transaction, sessionId: string, trace: Trac
   }
 }
 
+export async function hasTrace({ query }: Reader, sessionId: string): Promise<boolean> {
+  const chunk = await query
+    .selectFrom('traceChunks')
+    .select('position')
+    .where('sessionId', '=', sessionId)
+    .limit(1)
+    .executeTakeFirst();
+  return chunk !== undefined;
+}
+
 /** One statement a chunk, so that no single result is large. */
 export async function loadTraceChunks({ query }: Reader, sessionId: string): Promise<Uint8Array[]> {
   const ofSession = query

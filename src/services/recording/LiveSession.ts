@@ -1,5 +1,6 @@
 import type { Clock } from '../../device/Device';
 import type { GpsFix } from '../../device/recording';
+import { isTimed } from '../../domain/laps/lap';
 import type { LiveRecording, PromptKind } from '../../domain/liveRecording';
 import type { Database } from '../database/database';
 import { ClockWatch } from './ClockWatch';
@@ -110,7 +111,7 @@ export class LiveSession {
       lineStatus: session.line ? 'known' : unknownLineStatus,
       lapNumber: lastLap ? lastLap.number + 1 : 0,
       lapStartSteadyMs: reception.toSteadyMs(timer.lapStartMs),
-      lastLap: lastLap && lastLap.number > 0 ? lastLap : null,
+      lastLap: lastLap && isTimed(lastLap) ? lastLap : null,
       bestLap: timer.bestLap,
       deltaMs: timer.deltaMs,
       gps: reception.reading,

@@ -9,10 +9,10 @@ import type { Lap } from '../../domain/rows';
 import { lineOf, type TimingLine } from '../../domain/timingLine';
 import { positionAt } from '../../domain/traces/measures';
 import type { Transaction } from '../database/database';
-import { findRow, getRow } from '../database/rows';
+import { findUndeleted } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';
-import { listPlaces, type Place } from '../logbook/places';
+import { placeOfEvent, type Place } from '../logbook/places';
 import { timeSession } from '../logbook/sessions';
 import { loadTrace } from '../logbook/traces';
 import { listTracedSessions, moveLayoutLine } from './retime';
@@ -44,20 +44,19 @@ export async function loadLineEdit(
   reader: Reader,
   sessionId: string,
 ): Promise<LineEdit | 'noTrace' | null> {
-  const session = await findRow(reader, 'sessions', sessionId);
-  if (!session || session.deletedAt) return null;
+  const session = await findUndeleted(reader, 'sessions', sessionId);
+  if (!session) return null;
   const trace = await loadTrace(reader, sessionId);
   if (!trace) return 'noTrace';
 
-  const { layoutId } = await getRow(reader, 'events', session.eventId);
-  const layout = (await listPlaces(reader)).find((place) => place.id === layoutId)!;
+  const layout = await placeOfEvent(reader, session.eventId);
   const fit = fitOf(trace, layout);
   const savedLaps = await listLaps(reader, sessionId);
   const suggestedLine = givesLaps(fit)
     ? null
     : await suggestLineInSteps(trace, {}, createCheckpoint());
   const setting = { trace, isImported: session.source !== 'live', layout, fit, suggestedLine };
-  const otherSessionCount = (await listTracedSessions(reader, layoutId)).length - 1;
+  const otherSessionCount = (await listTracedSessions(reader, layout.id)).length - 1;
   const ownLine = ownLineOf(setting, savedLaps);
   const scope = givesLaps(fit) && !ownLine ? 'layout' : 'session';
   return { ...setting, sessionId, savedLaps, otherSessionCount, initialChoice: { ownLine, scope } };

@@ -82,6 +82,7 @@ export async function givenTrackCar(database: Database, clock: TestClock) {
       });
       const durationMs = Math.round(hours * millisecondsInHour);
       await write((tx) => editRow(tx, 'sessions', id, { durationMs }));
+      return id;
     },
     /** Adds an event with a setup sheet, and gives its id. */
     async setUp(date: string, sheet: Parameters<typeof saveSheet>[2]) {

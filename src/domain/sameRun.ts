@@ -1,4 +1,3 @@
-import { calendarDateOf, middayOf } from './calendar';
 import { distanceM } from './geo';
 import type { Lap, Session } from './rows';
 import { evenSteps } from './traces/columns';
@@ -24,7 +23,6 @@ const MOST_CHANCE = 0.005;
 /** Which timing counts when the logbook seems to hold a file's run already. */
 export type Counted = 'file' | 'logbook' | 'both';
 
-type Timespan = Pick<Session, 'startedAt' | 'durationMs'>;
 type PlacedLap = Pick<Lap, 'startMs' | 'timeMs'>;
 
 function shared(first: Interval, second: Interval): Interval {
@@ -36,15 +34,6 @@ export function intervalOf(session: Pick<Session, 'startedAt' | 'durationMs' | '
   const fromMs = Date.parse(session.startedAt);
   if (session.state === 'recording') return { fromMs, toMs: Infinity };
   return { fromMs, toMs: fromMs + (session.durationMs ?? 0) };
-}
-
-/** Import starts a file without a clock at midday, or the instant that another session ends. */
-export function isStartMadeUp(session: Timespan, neighbours: readonly Timespan[]): boolean {
-  const startMs = Date.parse(session.startedAt);
-  return (
-    startMs === middayOf(calendarDateOf(startMs)) ||
-    neighbours.some((other) => Date.parse(other.startedAt) + (other.durationMs ?? 1) === startMs)
-  );
 }
 
 export function overlaps(first: Interval, second: Interval): boolean {

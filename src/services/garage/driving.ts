@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { min, sum } from 'simple-statistics';
 import { utcDateOf } from '../../domain/calendar';
+import { isStartMadeUp } from '../../domain/madeUpStart';
 import type { Consumable, Session } from '../../domain/rows';
-import { isStartMadeUp } from '../../domain/sameRun';
 import type { Driving, Run } from '../../domain/wear/driving';
 import { measurementOf } from '../../domain/wear/partTimes';
 import type { Reader } from '../database/schema';
@@ -30,7 +30,7 @@ function daysToSplit(parts: readonly Consumable[]): Set<number> {
 type SessionTotal = Pick<Session, 'source' | 'state' | 'startedAt' | 'durationMs' | 'updatedAt'> &
   Pick<Run, 'date' | 'drivenMs'>;
 
-function hasTrueStart(session: SessionTotal, neighbours: readonly SessionTotal[]): boolean {
+function hasTrueStart(session: SessionTotal, neighbours: readonly Session[]): boolean {
   const isMadeUp = session.source === 'manual' || isStartMadeUp(session, neighbours);
   const daysIntoEvent = dayNumberOf(session.startedAt) - dayNumberOf(session.date);
   return !isMadeUp && EVENT_SPAN_DAYS.includes(daysIntoEvent);
@@ -41,7 +41,7 @@ function clockOf({ startedAt, durationMs }: SessionTotal): NonNullable<Run['cloc
   return { startMs, endMs: startMs + (durationMs ?? Infinity) };
 }
 
-function runOf(session: SessionTotal, neighbours: readonly SessionTotal[]): Run {
+function runOf(session: SessionTotal, neighbours: readonly Session[]): Run {
   return {
     date: session.date,
     drivenMs: session.drivenMs,
@@ -61,7 +61,13 @@ async function listSessionRuns({ query }: Reader, eventIds: string[]): Promise<R
     .where('countedLaps.eventId', 'in', eventIds)
     .groupBy(['countedLaps.eventId', 'sessionId'])
     .execute();
-  return sessions.map((session) => runOf(session, sessions));
+  // A made-up start may follow a session that no longer counts.
+  const neighbours = await query
+    .selectFrom('sessions')
+    .selectAll()
+    .where('eventId', 'in', eventIds)
+    .execute();
+  return sessions.map((session) => runOf(session, neighbours));
 }
 
 /** The car's events since the first of these parts was worked on. */

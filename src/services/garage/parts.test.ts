@@ -134,6 +134,17 @@ describe('a measurement in the middle of a day', () => {
     expect(await car.wear()).toMatchObject({ ratePerHour: 1, hoursLeft: 4 });
   });
 
+  it('comes before a file without a clock once the session before that is deleted', async () => {
+    const car = await measuredAtNoon();
+    await car.importHours(2, `${TODAY}T08:00`);
+    const mistakeId = await car.importHours(0.5, `${TODAY}T10:30`);
+    await car.importHours(1, `${TODAY}T11:00`);
+
+    await car.write((tx) => deleteSession(tx, mistakeId));
+
+    expect(await car.wear()).toMatchObject({ ratePerHour: 1, hoursLeft: 4 });
+  });
+
   it('keeps its time when the part is edited later that day', async () => {
     const car = await measuredAtNoon();
     await car.typeHours(1);

@@ -1,13 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { timedLapsOf } from '../../domain/laps/lap';
+import { isStartMadeUp } from '../../domain/madeUpStart';
 import type { Session } from '../../domain/rows';
-import {
-  AGREEING_SHARE,
-  agreementOf,
-  intervalOf,
-  isStartMadeUp,
-  overlaps,
-} from '../../domain/sameRun';
+import { AGREEING_SHARE, agreementOf, intervalOf, overlaps } from '../../domain/sameRun';
 import type { Interval } from '../../domain/traces/survey';
 import type { Transaction } from '../database/database';
 import { amendRow, getRow } from '../database/rows';

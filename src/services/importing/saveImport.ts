@@ -1,11 +1,11 @@
 import type { Videos } from '../../device/files';
-import { middayOf } from '../../domain/calendar';
 import { planLine, type LineChoice } from '../../domain/laps/linePlan';
 import type { JobOptions } from '../../domain/longJob';
-import type { TrackEvent } from '../../domain/rows';
+import { madeUpStartMs } from '../../domain/madeUpStart';
 import type { Counted } from '../../domain/sameRun';
 import type { Transaction } from '../database/database';
 import { getRow } from '../database/rows';
+import { findLastSession } from '../logbook/events';
 import { saveSession } from '../logbook/sessions';
 import { moveLayoutLine } from '../timing/retime';
 import { findSameRunOn, ownStartMs } from './findSameRun';
@@ -25,17 +25,6 @@ export interface ImportDecision extends ImportTarget {
 /** What Confirm saves if the driver changes nothing. */
 export function suggestedDecision({ target }: ImportDraft): ImportDecision {
   return { ...target, line: { ownLine: null, scope: 'session' }, counted: null, keepsVideo: true };
-}
-
-/** A file without a date goes after the event's other sessions. */
-async function nextFreeMs({ query }: Transaction, event: TrackEvent): Promise<number> {
-  const last = await query
-    .selectFrom('shownSessions')
-    .select(['startedAt', 'durationMs'])
-    .where('eventId', '=', event.id)
-    .orderBy('startedAt', 'desc')
-    .executeTakeFirst();
-  return last ? Date.parse(last.startedAt) + (last.durationMs ?? 1) : middayOf(event.date);
 }
 
 async function storeChapters(
@@ -69,7 +58,7 @@ export async function saveImport(
   const startMs =
     sameRun?.startedAtMs ??
     ownStartMs({ ...draft.file, date: event.date }) ??
-    (await nextFreeMs(tx, event));
+    madeUpStartMs(event.date, await findLastSession(tx, event.id));
 
   const { line, movesLayoutLine } = planLine(setting, decision.line);
   if (line && movesLayoutLine) await moveLayoutLine(tx, event.layoutId, line, options);

@@ -1,4 +1,5 @@
 import { carNameIfAny } from '../../domain/names';
+import type { Session } from '../../domain/rows';
 import type { EventDetail, EventSummary, SessionSummary } from '../../domain/summaries';
 import type { Reader } from '../database/schema';
 
@@ -63,6 +64,16 @@ function listSessions({ query }: Reader, eventId: string): Promise<SessionSummar
     .groupBy('sessions.id')
     .orderBy('startedAt')
     .execute();
+}
+
+export async function findLastSession({ query }: Reader, eventId: string): Promise<Session | null> {
+  const last = await query
+    .selectFrom('shownSessions')
+    .selectAll()
+    .where('eventId', '=', eventId)
+    .orderBy('startedAt', 'desc')
+    .executeTakeFirst();
+  return last ?? null;
 }
 
 export async function loadEvent(reader: Reader, id: string): Promise<EventDetail | null> {

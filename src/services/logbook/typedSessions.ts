@@ -4,6 +4,7 @@ import type { Transaction } from '../database/database';
 import { findUndeleted, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { countRunsOnce } from '../importing/countOnce';
+import { findLastSession } from './events';
 import { listLaps, setLapValid } from './laps';
 import { saveSession } from './sessions';
 
@@ -22,12 +23,7 @@ export async function loadTypedSession(
 /** Typed times have no clock, so this only has to keep a day's sessions in the order typed. */
 async function nextStartMs(tx: Transaction, eventId: string): Promise<number> {
   const { date } = await getRow(tx, 'events', eventId);
-  const last = await tx.query
-    .selectFrom('shownSessions')
-    .select('startedAt')
-    .where('eventId', '=', eventId)
-    .orderBy('startedAt', 'desc')
-    .executeTakeFirst();
+  const last = await findLastSession(tx, eventId);
   const earliestMs = date === calendarDateOf(tx.nowMs) ? tx.nowMs : middayOf(date);
   return last ? Math.max(earliestMs, Date.parse(last.startedAt) + 1) : earliestMs;
 }

@@ -20,7 +20,7 @@ import {
   type ImportDecision,
 } from '../../services/importing/saveImport';
 import type { Place } from '../../services/logbook/places';
-import { listTracedSessions } from '../../services/timing/retime';
+import { listTracedSessionIds } from '../../services/logbook/traces';
 import { useEditor } from '../forms/useEditor';
 import { useLongSave, type LongSave } from '../timing/useLongSave';
 import { useLogbookQuery } from '../useLogbookQuery';
@@ -44,8 +44,8 @@ function useConsequences(draft: ImportDraft, values: ImportDecision): Consequenc
   const { place, date } = resolveTarget(draft, values);
   const setting = useMemo(() => lineSettingOf(draft, place), [draft, place]);
   const plan = useMemo(() => planLine(setting, values.line), [setting, values.line]);
-  const others = useLogbookQuery(['tracedSessions', place?.id], async (reader) =>
-    place ? listTracedSessions(reader, place.id) : [],
+  const others = useLogbookQuery(['tracedSessionIds', place?.id], async (reader) =>
+    place ? listTracedSessionIds(reader, place.id) : [],
   );
   const sameRun = useQuery({
     queryKey: ['sameRun', draft.picked, date],

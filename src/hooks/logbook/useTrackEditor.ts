@@ -12,7 +12,7 @@ import {
   type NewPlace,
   type Place,
 } from '../../services/logbook/places';
-import { findTracedSessionId } from '../../services/logbook/tracks';
+import { findTracedSessionId } from '../../services/logbook/traces';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { useLogbookQuery } from '../useLogbookQuery';

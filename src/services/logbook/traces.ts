@@ -40,3 +40,35 @@ export async function loadTraceChunks({ query }: Reader, sessionId: string): Pro
 export async function loadTrace(reader: Reader, sessionId: string): Promise<Trace | null> {
   return decodeTrace(await loadTraceChunks(reader, sessionId));
 }
+
+/** The ids of a layout's sessions whose trace is on this phone, oldest first. */
+export async function listTracedSessionIds({ query }: Reader, layoutId: string): Promise<string[]> {
+  const sessions = await query
+    .selectFrom('events')
+    .innerJoin('shownSessions as sessions', 'sessions.eventId', 'events.id')
+    .innerJoin('traceChunks', 'traceChunks.sessionId', 'sessions.id')
+    .select('sessions.id')
+    .where('events.layoutId', '=', layoutId)
+    .where('traceChunks.position', '=', 0)
+    .orderBy('sessions.startedAt')
+    .execute();
+  return sessions.map((session) => session.id);
+}
+
+/** The newest session at a layout whose trace is on this phone. */
+export async function findTracedSessionId(
+  { query }: Reader,
+  layoutId: string,
+): Promise<string | null> {
+  const session = await query
+    .selectFrom('shownSessions as sessions')
+    .innerJoin('events', 'events.id', 'sessions.eventId')
+    .innerJoin('traceChunks', 'traceChunks.sessionId', 'sessions.id')
+    .select('sessions.id')
+    .where('layoutId', '=', layoutId)
+    .where('position', '=', 0)
+    .orderBy('events.date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return session?.id ?? null;
+}

@@ -27,21 +27,3 @@ export async function listTracks(reader: Reader): Promise<TrackSummary[]> {
     })),
   }));
 }
-
-/** The newest session at a layout whose trace is on this phone. */
-export async function findTracedSessionId(
-  { query }: Reader,
-  layoutId: string,
-): Promise<string | null> {
-  const session = await query
-    .selectFrom('shownSessions as sessions')
-    .innerJoin('events', 'events.id', 'sessions.eventId')
-    .innerJoin('traceChunks', 'traceChunks.sessionId', 'sessions.id')
-    .select('sessions.id')
-    .where('layoutId', '=', layoutId)
-    .where('position', '=', 0)
-    .orderBy('events.date', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return session?.id ?? null;
-}

@@ -14,8 +14,8 @@ import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';
 import { placeOfEvent, type Place } from '../logbook/places';
 import { timeSession } from '../logbook/sessions';
-import { loadTrace } from '../logbook/traces';
-import { listTracedSessions, moveLayoutLine } from './retime';
+import { listTracedSessionIds, loadTrace } from '../logbook/traces';
+import { moveLayoutLine } from './retime';
 
 /** A saved session whose line is being confirmed or moved. */
 export interface LineEdit extends LineSetting {
@@ -56,7 +56,7 @@ export async function loadLineEdit(
     ? null
     : await suggestLineInSteps(trace, {}, createCheckpoint());
   const setting = { trace, isImported: session.source !== 'live', layout, fit, suggestedLine };
-  const otherSessionCount = (await listTracedSessions(reader, layout.id)).length - 1;
+  const otherSessionCount = (await listTracedSessionIds(reader, layout.id)).length - 1;
   const ownLine = ownLineOf(setting, savedLaps);
   const scope = givesLaps(fit) && !ownLine ? 'layout' : 'session';
   return { ...setting, sessionId, savedLaps, otherSessionCount, initialChoice: { ownLine, scope } };

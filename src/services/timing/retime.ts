@@ -4,23 +4,8 @@ import { createCheckpoint, type JobOptions } from '../../domain/longJob';
 import { lineColumns, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
 import { editRow, getRow } from '../database/rows';
-import type { Reader } from '../database/schema';
 import { timeSession } from '../logbook/sessions';
-import { loadTrace } from '../logbook/traces';
-
-/** The ids of a layout's sessions whose trace is on this phone, oldest first. */
-export async function listTracedSessions({ query }: Reader, layoutId: string): Promise<string[]> {
-  const sessions = await query
-    .selectFrom('events')
-    .innerJoin('shownSessions as sessions', 'sessions.eventId', 'events.id')
-    .innerJoin('traceChunks', 'traceChunks.sessionId', 'sessions.id')
-    .select('sessions.id')
-    .where('events.layoutId', '=', layoutId)
-    .where('traceChunks.position', '=', 0)
-    .orderBy('sessions.startedAt')
-    .execute();
-  return sessions.map((session) => session.id);
-}
+import { listTracedSessionIds, loadTrace } from '../logbook/traces';
 
 /** A session that would be left without laps, such as one from another track, keeps those it has. */
 export async function retime(
@@ -48,5 +33,5 @@ export async function moveLayoutLine(
   options?: JobOptions,
 ): Promise<void> {
   await editRow(tx, 'layouts', layoutId, lineColumns(line));
-  await retime(tx, await listTracedSessions(tx, layoutId), line, options);
+  await retime(tx, await listTracedSessionIds(tx, layoutId), line, options);
 }

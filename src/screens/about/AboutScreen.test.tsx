@@ -8,7 +8,7 @@ import { startPhone } from '../../../test/testPhone';
 it('shows the privacy policy to someone who has not signed in', async () => {
   await openApp(await startPhone(), '/about');
 
-  await tap('Privacy policy');
+  await tap(/Privacy policy/);
 
   expect(await screen.findByText('What stays on your phone')).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ it('is empty again once its only car is removed', async () => {
 
   await tap('Remove car');
 
-  expect(await screen.findByText('Add your first car')).toBeOnTheScreen();
+  expect(await screen.findByText('No cars yet')).toBeOnTheScreen();
 });
 
 it.each(['/garage', '/', '/edit/event'])('warns of worn-out pads at %s', async (path) => {

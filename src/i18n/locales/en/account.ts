@@ -8,8 +8,6 @@ export const account = {
     shared: { title: 'Public only if you choose', detail: 'Your name, tracks, dates and times' },
   },
   signIn: 'Sign in with Google',
-  privacy: 'Privacy policy',
-  terms: 'Terms of use',
   problems: {
     cancelled: { title: 'Sign-in cancelled' },
     offline: { title: 'Connect to sign in' },

@@ -5,13 +5,11 @@ export const account: typeof english = {
   pitch:
     'スマートフォンで計測しても、カメラやロガーから取り込んでも。速くなっていく自分が見えます。無料、広告なし。',
   data: {
-    phone: { title: '端末にだけ保存', detail: 'GPSの軌跡と動画' },
+    phone: { title: '端末にだけ保存', detail: '走行軌跡と動画' },
     account: { title: 'アカウントに同期', detail: 'サーキット、タイム、ガレージ、メモ' },
     shared: { title: '選んだときだけ公開', detail: '表示名、サーキット、日付、タイム' },
   },
   signIn: 'Googleでログイン',
-  privacy: 'プライバシーポリシー',
-  terms: '利用規約',
   problems: {
     cancelled: { title: 'ログインをキャンセルしました' },
     offline: { title: 'ログインするには接続が必要です' },
@@ -24,7 +22,7 @@ export const account: typeof english = {
 
   stopRecordingFirst: {
     title: 'セッションを計測中です',
-    message: '計測を終了してから、もう一度お試しください。',
+    message: '計測を停止してから、もう一度お試しください。',
   },
 
   signOut: 'ログアウト',
@@ -38,7 +36,7 @@ export const account: typeof english = {
   deleteQuestion: {
     title: 'アカウントとデータを削除しますか？',
     message:
-      'サーバーのログブックと公開ページ、この端末のログブック、軌跡、保存した動画を消去します。元には戻せません。控えが必要なら、先にデータを書き出してください。',
+      'サーバーのログブックと公開ページ、この端末のログブック、走行軌跡、保存した動画を消去します。元に戻せません。控えが必要なら、先にデータを書き出してください。',
     confirmLabel: 'すべて削除',
   },
   nothingDeleted: '何も削除されていません',
@@ -55,9 +53,9 @@ export const account: typeof english = {
   eraseOldQuestion: {
     title: '以前のログブックを消去しますか？',
     message:
-      '削除したアカウントのログブック、軌跡、動画がこの端末に残っています。新しいアカウントには含まれず、アップロードされることもありません。',
+      '削除したアカウントのログブック、走行軌跡、動画がこの端末に残っています。新しいアカウントには含まれず、アップロードされることもありません。',
     confirmLabel: '消去',
-    cancelLabel: 'あとで',
+    cancelLabel: '今はしない',
   },
   eraseOldFailed: '消去できませんでした',
   tryAgainLater: '少し待ってからお試しください。',

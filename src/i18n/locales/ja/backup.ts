@@ -11,8 +11,8 @@ export const backup: typeof english = {
   export: {
     title: 'すべての記録を持ち出す',
     message: 'ログブック、ガレージ、走行軌跡、表計算ソフト用のラップ一覧を1つのZIPにまとめます。',
-    noVideo: '動画は含まれません。別に保管してください。',
-    isPrivate: '非公開のメモと走行した位置が含まれます。',
+    noVideo: '動画は含みません。別途保管が必要です。',
+    isPrivate: 'メモと走行した位置が含まれます。',
     withoutRecording: '計測中のセッションは含まれません。',
     action: 'すべてのデータを書き出す',
     working: 'アーカイブを作成中',
@@ -43,7 +43,7 @@ export const backup: typeof english = {
       'アーカイブが途中で切れています。ダウンロードやコピーの完了を待つか、もう一度書き出してください。',
     damaged: 'アーカイブが破損しています。別のコピーを試すか、もう一度書き出してください。',
     newerVersion: '新しいStintbookで作成されたアーカイブです。アプリを更新してからお試しください。',
-    tooLarge: `アーカイブの上限は${gigabytes} GB、軌跡${traces.toLocaleString('ja')}件です。`,
+    tooLarge: `アーカイブの上限は${gigabytes} GB、走行軌跡${traces.toLocaleString('ja')}件です。`,
   },
 
   vbo: {

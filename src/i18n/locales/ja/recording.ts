@@ -56,7 +56,7 @@ export const recording: typeof english = {
 
   gps: { searching: 'GPS測位中', good: 'GPS', weak: 'GPS', lost: 'GPSなし' },
   weakGps: 'GPS信号が弱い',
-  weakGpsAdvice: '空がよく見える位置に端末を置いてください。',
+  weakGpsAdvice: '空が見える位置に端末を置いてください。',
   outLap: 'アウトラップ',
   lapsTimed: (count) => `${count}周計測`,
   currentLap: '現在のラップ',

@@ -22,7 +22,7 @@ const releaseSchema = developmentSchema.extend({
   GOOGLE_IOS_CLIENT_ID: clientId,
 });
 
-export type Settings = z.infer<typeof developmentSchema>;
+type Settings = z.infer<typeof developmentSchema>;
 
 /** Expo sets NODE_ENV to `production` for a release bundle or a release native build. */
 export function readSettings(environment: Environment): Settings {

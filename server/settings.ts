@@ -29,7 +29,7 @@ const settingsSchema = z.object({
   TRUSTED_PROXIES: z.string().transform(commaSeparated).pipe(z.array(proxy)).default([]),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
 const EXPECTED: Record<keyof Settings, string> = {
   DATABASE_URL: "PostgreSQL's address, such as postgres://user:password@host:5432/stintbook",

@@ -54,7 +54,7 @@ function twoMinuteLaps(hours: number): number[] {
 }
 
 /** A car, and the things that its driver does with it. Each takes a second. */
-export async function givenTrackCar(database: Database, clock: TestClock) {
+async function givenTrackCar(database: Database, clock: TestClock) {
   const carId = await givenCar(database);
   const layoutId = await givenLayout(database);
   const write: Database['write'] = (work) => {

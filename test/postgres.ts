@@ -17,7 +17,7 @@ export async function query(databaseUrl: string, sql: string, values: unknown[] 
   }
 }
 
-export interface ThrowAwayDatabase {
+interface ThrowAwayDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { Files, PickedFile, Videos } from '../src/device/files';
 import type { ByteSource } from '../src/domain/byteSource';
 
-export interface TestFiles extends Files {
+interface TestFiles extends Files {
   /** What the driver picks the next time a picker opens. */
   willPick(...sources: ByteSource[]): void;
   /** The app's copies of picked files, by URI, as on an iPhone. */
@@ -9,7 +9,7 @@ export interface TestFiles extends Files {
   shared: { name: string; bytes: Uint8Array }[];
 }
 
-export interface TestVideos extends Videos {
+interface TestVideos extends Videos {
   kept: Set<string>;
 }
 

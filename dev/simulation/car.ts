@@ -33,7 +33,7 @@ export interface CarOptions {
   mistakes?: readonly Mistake[];
 }
 
-export interface SimulatedFix {
+interface SimulatedFix {
   tMs: number;
   lat: number;
   lon: number;
@@ -42,7 +42,7 @@ export interface SimulatedFix {
 }
 
 /** A car that leaves the pits at time 0 and laps for ever. */
-export interface SimulatedCar {
+interface SimulatedCar {
   /** `noiseM` is the typical error of the position. */
   fixAt(tMs: number, noiseM?: number): SimulatedFix;
   /** The true time at which a lap ends. Lap 0 is the out-lap. */

@@ -15,7 +15,7 @@ export interface LapPlan {
   timeMs: number;
 }
 
-export interface LapStart {
+interface LapStart {
   point: number;
   speedMps: number;
 }

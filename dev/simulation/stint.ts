@@ -10,7 +10,7 @@ export interface StintOptions extends CarOptions {
   noiseM?: number;
 }
 
-export interface Stint {
+interface Stint {
   trace: Trace;
   /** The true time of each timed lap. */
   lapTimesMs: number[];

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Connectivity } from '../../src/device/Device';
 
-export interface StandInConnectivity extends Connectivity {
+interface StandInConnectivity extends Connectivity {
   hasSignal: StoreApi<boolean>;
 }
 

@@ -14,7 +14,7 @@ export interface CheckedChange {
   row: Row | null;
 }
 
-export interface Refusal {
+interface Refusal {
   error: string;
 }
 

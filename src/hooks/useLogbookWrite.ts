@@ -5,7 +5,7 @@ import type { Transaction } from '../services/database/database';
 import { useDialogs } from './useDialogs';
 
 /** Gives the work's result, or null if it was cancelled or failed. The driver is told of a failure. */
-export type LogbookWrite = <Result>(
+type LogbookWrite = <Result>(
   work: (tx: Transaction) => Promise<Result>,
 ) => Promise<{ result: Result } | null>;
 

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../device/Device';
 
-export interface StoredJson<Value> {
+interface StoredJson<Value> {
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;

@@ -9,7 +9,7 @@ const PAGE_ROWS = 12;
 
 export const LOGIN = 'driver';
 
-export interface Message {
+interface Message {
   request: Request;
   /** Set once the server has handled the request. */
   reply?: AxiosResponse;

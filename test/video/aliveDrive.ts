@@ -27,7 +27,7 @@ interface Group {
   channels: Channel[];
 }
 
-export interface AliveDriveOptions extends CarVideoOptions {
+interface AliveDriveOptions extends CarVideoOptions {
   /** A second takes 3,247 bytes with older firmware, and 4,050 with newer. */
   firmware?: 'older' | 'newer';
   isRightPositive?: boolean;

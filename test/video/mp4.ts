@@ -2,7 +2,7 @@ import { bytesIn, int32, int64, join, text, zeros, type SparseFile } from './byt
 
 const FRAMES_PER_CHUNK = 30;
 
-export interface TelemetryTrack {
+interface TelemetryTrack {
   entryType: string;
   handlerName: string;
   description?: Uint8Array;

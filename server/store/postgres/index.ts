@@ -7,7 +7,7 @@ import { shownQueries } from './shownRows';
 import { syncQueries } from './syncedRows';
 import { tokenQueries } from './tokens';
 
-export interface PostgresStore extends Store {
+interface PostgresStore extends Store {
   close(): Promise<void>;
 }
 

@@ -14,7 +14,7 @@ import {
 
 // The kit's inputs, each bound to one field of an editor's form.
 
-export interface Bound<Typed extends FieldValues, Values> {
+interface Bound<Typed extends FieldValues, Values> {
   control: Control<Typed, unknown, Values>;
   name: FieldPath<Typed>;
 }

@@ -14,7 +14,7 @@ import { toScreen, type Viewport } from './viewport';
 
 const MARK_SIZE = 20;
 
-export interface MapMark {
+interface MapMark {
   /** One or two characters, such as a corner's number. */
   label: string;
   point: GeoPoint;

@@ -1,5 +1,5 @@
 /** A point's place in pixels. */
-export interface Spot {
+interface Spot {
   x: number;
   y: number;
 }

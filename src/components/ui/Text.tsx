@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useTheme } from '../../contexts/ThemeContext';
 import { fontFamily, MOST_TEXT_SCALE, typeSize, type ColorName } from '../../theme';
 
-export type TextVariant = keyof typeof variants;
+type TextVariant = keyof typeof variants;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

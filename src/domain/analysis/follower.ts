@@ -24,7 +24,7 @@ export interface Match {
 }
 
 /** Takes a lap's positions in order. Null while the car is off the course. */
-export type Follower = (x: number, y: number, elapsedMs: number) => Match | null;
+type Follower = (x: number, y: number, elapsedMs: number) => Match | null;
 
 /** Slides along the course from a guess, by at most `slackM`, until level with the position. */
 function matchNear(course: Course, x: number, y: number, guessM: number, slackM: number): Match {

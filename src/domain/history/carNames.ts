@@ -1,7 +1,7 @@
 import { nameKey } from '../names';
 import type { Car } from '../rows';
 
-export type CarNames = Pick<Car, 'make' | 'model' | 'year' | 'nickname'>;
+type CarNames = Pick<Car, 'make' | 'model' | 'year' | 'nickname'>;
 
 const YEAR_MAKE_MODEL = /^(?:(19[3-9]\d|20\d\d)\s+)?(alfa romeo|aston martin|\S+)\s*([\s\S]*)$/i;
 

@@ -26,7 +26,7 @@ export interface SheetRow {
   cells: string[] | null;
 }
 
-export type RowReading = SheetLap | UnreadableRow | 'uncounted' | 'filler';
+type RowReading = SheetLap | UnreadableRow | 'uncounted' | 'filler';
 
 function lapOf(
   { line, text }: SheetRow,

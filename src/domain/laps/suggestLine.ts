@@ -24,7 +24,7 @@ const RETRACE_M = 100;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** What a file says about its own start/finish line. */
-export interface LineHints {
+interface LineHints {
   gate?: TimingLine | null;
   lapMarksMs?: readonly number[];
 }

@@ -1,6 +1,6 @@
 import type { ComparedEvent, SheetEvent } from './sheet';
 
-export type Mismatch = 'layouts' | 'conditions' | 'cars';
+type Mismatch = 'layouts' | 'conditions' | 'cars';
 
 /** What, besides the setup, could explain a difference in lap times. */
 export function mismatchesOf(a: ComparedEvent, b: ComparedEvent): Mismatch[] {

@@ -12,7 +12,7 @@ const SHAKE = { samples: 100, quantile: 0.9, mostG: 0.3 };
 /** Below this, positions are too close together to give a course. */
 const LEAST_STEERING_MPS = 3;
 
-export interface GForces {
+interface GForces {
   /** Left is positive. */
   gLat: Float32Array;
   /** Accelerating is positive. */

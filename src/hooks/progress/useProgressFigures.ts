@@ -12,7 +12,7 @@ import {
 } from '../../domain/progressFilters';
 import { BEST_COUNT } from '../../domain/stats';
 
-export interface ProgressFigures {
+interface ProgressFigures {
   /** Over every lap at the layout. Null if there is none. */
   overall: Progress<ShownEvent> | null;
   /** Over the laps that the filters show. */

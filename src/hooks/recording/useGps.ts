@@ -9,7 +9,7 @@ import {
 } from '../../domain/liveRecording';
 import { accuracyMOf } from '../../services/recording/trustFix';
 
-export type Position = GeoPoint & GpsReading;
+type Position = GeoPoint & GpsReading;
 
 /** Where the phone is, before a recording starts. Watching also warms the receiver up. */
 export function usePosition(isAllowed: boolean): Position | null {

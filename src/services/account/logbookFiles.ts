@@ -9,7 +9,7 @@ import { storedJson } from '../storedJson';
 export type AccountUser = SignInReply['user'];
 
 /** The logbooks on this phone: one for each account that has signed in on it. */
-export interface LogbookFiles {
+interface LogbookFiles {
   /** Opens the user's logbook, and starts one if they have none. */
   open(user: AccountUser): Promise<Database>;
   /** Whether a logbook is here from an account that this driver has since deleted. */

@@ -4,7 +4,7 @@ import type { Server } from './server';
 import { isServerError } from './serverError';
 
 /** The tokens in the keychain: the one in use, and retired ones that the server still accepts. */
-export interface Tokens {
+interface Tokens {
   /** Null unless the token in use is this user's. */
   find(userId: string): Promise<string | null>;
   keep(userId: string, token: string): Promise<void>;

@@ -7,7 +7,7 @@ import { crc32 } from './crc32';
 const DEFLATED_SLICE_BYTES = 16 * 1024;
 const STORED_SLICE_BYTES = 128 * 1024;
 
-export interface ZipWriter {
+interface ZipWriter {
   addText(path: string, pieces: Iterable<string>): Promise<void>;
   /** Not compressed: measurements hardly shrink, and deflating them would take minutes. */
   addBytes(path: string, pieces: Iterable<Uint8Array>): Promise<void>;

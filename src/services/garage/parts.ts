@@ -61,7 +61,7 @@ export async function listPastParts(
   return { parts, hasMore: wanted.length > count };
 }
 
-export type DuePart = FittedPart & { car: Car };
+type DuePart = FittedPart & { car: Car };
 
 /** Parts with under an hour left, on one car or on all that are in the garage. */
 export async function listDueParts(reader: Reader, carId?: string): Promise<DuePart[]> {
@@ -74,7 +74,7 @@ export async function listDueParts(reader: Reader, carId?: string): Promise<DueP
   return due.sort(byUrgency);
 }
 
-export interface PartPage {
+interface PartPage {
   car: Car;
   shown: FittedPart | PastPart;
 }
@@ -89,7 +89,7 @@ export async function loadPartPage(reader: Reader, partId: string): Promise<Part
   return { car, shown: asPastPart({ ...part, replacedOn }, driving) };
 }
 
-export interface PartToEdit {
+interface PartToEdit {
   carId: string;
   /** The part to edit or replace. Null when adding one. */
   part: Consumable | null;

@@ -2,9 +2,9 @@ import type { PickedFile, Videos } from '../../device/files';
 import type { Database, Transaction } from '../database/database';
 import type { Reader, Schema } from '../database/schema';
 
-export type StoredChapter = Schema['sessionVideos'];
+type StoredChapter = Schema['sessionVideos'];
 
-export interface KeptChapter extends Omit<StoredChapter, 'address'> {
+interface KeptChapter extends Omit<StoredChapter, 'address'> {
   /** Null unless the chapter is playable. */
   uri: string | null;
   state: 'playable' | 'missing' | 'removed';

@@ -35,7 +35,7 @@ type Candidate = Pick<Session, 'id' | 'durationMs'> & { date: string; lapTimes: 
 type Suspect = Candidate & { lapTimesMs: number[]; agreement: LapAgreement; isAsLong: boolean };
 
 /** A session that holds the same driving as a file. */
-export interface Lookalike {
+interface Lookalike {
   sessionId: string;
   /** How far into the session the file starts. Null if the session has no trace here. */
   offsetMs: number | null;

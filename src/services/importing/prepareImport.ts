@@ -20,7 +20,7 @@ import type { TimedFile } from './lookalikes';
 import { readPicked, releasePicked } from './pickedFiles';
 import { placesNear, suggestEventId, unlessElsewhere, type ImportTarget } from './target';
 
-export interface ImportRequest {
+interface ImportRequest {
   picked: readonly PickedFile[];
   /** The event that the driver came from, if any. */
   eventId?: string;

@@ -9,7 +9,7 @@ import { loadTrace } from '../logbook/traces';
 import { keepChapter, listStoredChapters } from './keptVideos';
 import { readPicked, releasePicked } from './pickedFiles';
 
-export type RelinkOutcome = 'relinked' | 'cancelled' | 'otherRecording';
+type RelinkOutcome = 'relinked' | 'cancelled' | 'otherRecording';
 
 /** Which picked file is which of the session's chapters: the one as long, and with the same path. */
 async function matchChapters(

@@ -22,7 +22,7 @@ export interface ImportTarget {
 
 const BEST_FIT_FIRST: readonly LayoutFit['kind'][] = ['fits', 'otherLength', 'missesLine'];
 
-export interface NearbyPlace {
+interface NearbyPlace {
   place: Place;
   fit: LayoutFit;
 }

@@ -3,7 +3,7 @@ import type { Transaction } from '../database/database';
 import { saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
 
-export type TrackDay = Pick<TrackEvent, 'layoutId' | 'date' | 'carId'>;
+type TrackDay = Pick<TrackEvent, 'layoutId' | 'date' | 'carId'>;
 
 export async function findEventOfDay({ query }: Reader, day: TrackDay): Promise<TrackEvent | null> {
   const event = await query

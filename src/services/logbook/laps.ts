@@ -3,7 +3,7 @@ import type { Transaction } from '../database/database';
 import { deletionTime, editRow, getRow, saveRows, type Draft } from '../database/rows';
 import type { Reader } from '../database/schema';
 
-export type NewLap = Omit<Draft<'laps'>, 'id' | 'sessionId'>;
+type NewLap = Omit<Draft<'laps'>, 'id' | 'sessionId'>;
 
 const NUMBER_DIGITS = 6;
 

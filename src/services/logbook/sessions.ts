@@ -18,7 +18,7 @@ const RELEARN_LENGTH_SHARE = 0.03;
 export type NewSession = Omit<Draft<'sessions'>, 'state' | 'durationMs'>;
 
 /** A trace and the line to time it on. Without a line it is kept, to be timed later. */
-export interface TracedTiming {
+interface TracedTiming {
   trace: Trace;
   line: TimingLine | null;
 }

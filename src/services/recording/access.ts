@@ -5,7 +5,7 @@ import type { Strings } from '../../i18n';
 const ASKED_ALWAYS_KEY = 'askedForAlways';
 const TOLD_FORCE_QUIT_KEY = 'toldOfForceQuit';
 
-export type Blocker = 'servicesOff' | 'denied' | 'approximate';
+type Blocker = 'servicesOff' | 'denied' | 'approximate';
 
 type AccessDevice = Pick<
   Device,

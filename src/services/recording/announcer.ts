@@ -12,7 +12,7 @@ const NOTICE_KINDS = {
 type NoticeId = keyof typeof NOTICE_KINDS;
 
 /** Tells a driver who isn't looking at the screen, by notification and by voice. */
-export interface Announcer {
+interface Announcer {
   announceChange(before: LiveRecording | null, now: LiveRecording): Promise<void>;
   prompt(kind: PromptKind): Promise<void>;
   clear(): Promise<void>;

@@ -8,7 +8,7 @@ import type { Reader } from '../database/schema';
 /** Few enough that the screen can draw between two reads. */
 const ITEMS_PER_READ = 500;
 
-export type QueuedChange = Change & { id: number };
+type QueuedChange = Change & { id: number };
 
 export interface QueueSummary {
   /** How many rows of each table are unsent, parents first. */

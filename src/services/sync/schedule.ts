@@ -7,7 +7,7 @@ const LATER_RETRIES_MS = 5 * 60_000;
 export type ScheduleDevice = Pick<Device, 'clock' | 'connectivity' | 'foreground'>;
 
 /** One push and pull. It never throws. */
-export type Round = (signal: AbortSignal) => Promise<{ needsRetry: boolean }>;
+type Round = (signal: AbortSignal) => Promise<{ needsRetry: boolean }>;
 
 export interface Schedule {
   /** Settles when a round that began after this call has ended. */

@@ -10,7 +10,7 @@ const MOVING_MPS = 1;
 /** The slowest receivers give a fix a second. A position that outlasts this is a standstill. */
 const LONGEST_HOLD_MS = 1500;
 
-export interface CsvRows extends RowReader {
+interface CsvRows extends RowReader {
   /** When the lap column changed, on the table's clock. */
   lapStartsMs: number[];
 }

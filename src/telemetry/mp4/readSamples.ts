@@ -25,7 +25,7 @@ export interface Losses {
   isCutOff: boolean;
 }
 
-export type SampleOutcome = 'read' | 'damaged';
+type SampleOutcome = 'read' | 'damaged';
 
 /** Hands each telemetry sample to `visit` in playing order, and reads nothing else of the file. */
 export async function readSamples(

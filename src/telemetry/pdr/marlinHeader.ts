@@ -28,7 +28,7 @@ export interface MarlinChannel {
   offset: number;
 }
 
-export interface MarlinHeader {
+interface MarlinHeader {
   channels: MarlinChannel[];
   filmedAtMs: number | null;
 }

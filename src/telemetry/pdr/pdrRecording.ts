@@ -15,7 +15,7 @@ export const TICKS_PER_MS = 10_000;
 export const LATEST_TICKS = millisecondsInDay * TICKS_PER_MS;
 
 /** What either kind of recorder logged. Its times count from the video's first frame. */
-export interface PdrLog extends Losses {
+interface PdrLog extends Losses {
   builder: TraceBuilder;
   lapMarksMs: number[];
   /** Epoch time of the first frame. */

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { Session } from '../../domain/rows';
-import { countThisTiming } from '../../services/importing/sameRun';
 import { deleteSession } from '../../services/logbook/deleting';
+import { countThisTiming } from '../../services/runs/sameRun';
 import { useConfirmedDelete } from '../useConfirmedDelete';
 import { useLogbookWrite } from '../useLogbookWrite';
 

@@ -5,8 +5,8 @@ import { longWrite } from '../backup/longWrite';
 import { inBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { amendRow, saveRows, type Draft } from '../database/rows';
-import { countRunsOnce } from '../importing/countOnce';
 import { listCars } from '../logbook/cars';
+import { countRunsOnce } from '../runs/countOnce';
 import { addRowsOfDay, type HistoryRows } from './historyRows';
 import { planHistory, type DatedSheet } from './planHistory';
 

@@ -1,13 +1,13 @@
 import { createCheckpoint, type Checkpoint } from '../../domain/longJob';
 import type { Session } from '../../domain/rows';
 import type { SessionSummary } from '../../domain/summaries';
-import { movedToDate } from '../../domain/trackDate';
 import { durationMsOf } from '../../domain/traces/trace';
+import { movedToDate } from '../../domain/trackDate';
 import { getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { loadEvent } from '../logbook/events';
+import { listCountedDuring } from '../runs/sameRun';
 import { findLookalikes, type TimedFile } from './lookalikes';
-import { listCountedDuring } from './sameRun';
 
 /** What the logbook already holds of a file's run. */
 export interface SameRun {

@@ -7,11 +7,11 @@ import type { Transaction } from '../database/database';
 import { getRow } from '../database/rows';
 import { findLastSession } from '../logbook/events';
 import { saveSession } from '../logbook/sessions';
+import { supersede } from '../runs/sameRun';
 import { moveLayoutLine } from '../timing/retime';
 import { findSameRunOn, ownStartMs } from './findSameRun';
 import { keepChapter } from './keptVideos';
 import { lineSettingOf, type ImportDraft } from './prepareImport';
-import { supersede } from './sameRun';
 import { ensureTarget, type ImportTarget } from './target';
 
 /** What the driver confirmed. */

@@ -1,6 +1,6 @@
 import type { Transaction } from '../database/database';
 import { deletionTime, editRow, getRow } from '../database/rows';
-import { handOverRuns } from '../importing/sameRun';
+import { handOverRuns } from '../runs/sameRun';
 
 /** Also erases the session's trace, and lets any timing that it superseded count again. */
 export async function deleteSession(tx: Transaction, sessionId: string): Promise<void> {

@@ -3,7 +3,7 @@ import type { Session } from '../../domain/rows';
 import type { Transaction } from '../database/database';
 import { findUndeleted, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
-import { countRunsOnce } from '../importing/countOnce';
+import { countRunsOnce } from '../runs/countOnce';
 import { findLastSession } from './events';
 import { listLaps, setLapValid } from './laps';
 import { saveSession } from './sessions';

@@ -5,11 +5,11 @@ import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
 import { amendRow, deletionTime, editRow, findRow, getRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';
-import { recountStrandedRuns } from '../importing/sameRun';
 import { deleteTrack } from '../logbook/deleting';
 import { ensureEventOfDay } from '../logbook/eventOfDay';
 import { addPlace, ensurePlace, placeOfEvent } from '../logbook/places';
 import { saveSession } from '../logbook/sessions';
+import { recountStrandedRuns } from '../runs/stranded';
 import type { Destination } from './destination';
 import { BLANK_MEMO, writeMemo, type Memo } from './journal';
 

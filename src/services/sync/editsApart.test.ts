@@ -14,9 +14,9 @@ import type { TestPhone } from '../../../test/testPhone';
 import { createTestApp } from '../../../test/testServer';
 import { lineOf } from '../../domain/timingLine';
 import { editRow, getRow } from '../database/rows';
-import { countThisTiming, supersede } from '../importing/sameRun';
 import { deleteSession } from '../logbook/deleting';
 import { editDriver, loadDriver } from '../logbook/driver';
+import { countThisTiming, supersede } from '../runs/sameRun';
 import { moveLayoutLine } from '../timing/retime';
 
 const LAP_SECONDS = [95, 92, 90.5, 93, 97];

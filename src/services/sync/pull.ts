@@ -7,8 +7,8 @@ import { inBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
 import { storedVersions, storeRows } from '../database/rows';
-import { countRunsOnce } from '../importing/countOnce';
-import { recountStrandedRuns } from '../importing/sameRun';
+import { countRunsOnce } from '../runs/countOnce';
+import { recountStrandedRuns } from '../runs/stranded';
 import { versionOf } from './push';
 
 const CURSOR_KEY = 'syncCursor';

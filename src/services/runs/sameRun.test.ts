@@ -10,9 +10,10 @@ import { offlinePhone, type TestPhone } from '../../../test/testPhone';
 import type { ByteSource } from '../../domain/byteSource';
 import { middayOf } from '../../domain/calendar';
 import { deletionTime, editRow } from '../database/rows';
+import { findSameRunOn } from '../importing/findSameRun';
 import { deleteSession } from '../logbook/deleting';
-import { findSameRunOn } from './findSameRun';
-import { countThisTiming, recountStrandedRuns } from './sameRun';
+import { countThisTiming } from './sameRun';
+import { recountStrandedRuns } from './stranded';
 
 const LAP_SECONDS = [95, 92, 90.5, 93, 97, 91.5, 89, 94];
 const run = driveLaps(LAP_SECONDS, { rateHz: 5 });

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { afterEach, expect, it, vi } from 'vitest';
+import { added } from '../../test/changes';
 import { describeOnEachStore } from '../../test/eachStore';
 import { createTestApp, signInTo } from '../../test/testServer';
 
@@ -16,6 +17,15 @@ describeOnEachStore('signing in', (server) => {
     const { user } = await signInTo(server.app, 'demo-driver');
 
     expect(user).toMatchObject({ displayName: 'Demo Driver', email: 'demo-driver@example.com' });
+  });
+
+  it('gives a new phone the name that the driver chose, not Google’s', async () => {
+    const oldPhone = await signInTo(server.app, 'renamed');
+    await oldPhone.push([added('users', { id: oldPhone.user.id, displayName: 'Car 27' })]);
+
+    const newPhone = await signInTo(server.app, 'renamed');
+
+    expect(newPhone.user.displayName).toBe('Car 27');
   });
 
   it('gives two phones that sign in at once the same account', async () => {

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { User } from '../../src/domain/rows';
 import { type SignInReply, signInRequest } from '../../src/domain/wire';
 import type { AppOptions } from '../app';
 import { signedIn } from '../guards';
@@ -13,7 +14,10 @@ export function authRoutes(app: FastifyInstance, { store, verifyGoogleToken }: A
     const name = identity.name.includes('@') ? '' : identity.name;
     const { id, googleName, email } = await store.saveAccount({ ...identity, name });
     const token = await issueToken(store, id);
-    return { token, user: { id, displayName: googleName, email } } satisfies SignInReply;
+    // A new phone starts from this name, so Google's must not replace one that the driver chose.
+    const [settings] = (await store.findRows(id, 'users', [id])) as User[];
+    const displayName = settings?.displayName ?? googleName;
+    return { token, user: { id, displayName, email } } satisfies SignInReply;
   });
 
   app.delete('/auth/token', async (request, reply) => {

@@ -21,6 +21,7 @@ it('leads from the empty state to a new event', async () => {
 it('shows an event with its best lap after a restart without signal', async () => {
   const phone = await offlinePhone();
   await givenSession(phone.database, await givenEvent(phone.database), [116, 114.619]);
+  await phone.database.close();
 
   await openApp(await phone.restart());
 

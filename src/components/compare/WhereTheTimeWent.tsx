@@ -13,6 +13,8 @@ import { moveCursor, type Cursor } from '../charts/cursor';
 import { lookOf } from '../charts/lapLooks';
 import { Banner, ListRow, Row, RowGroup, Tappable, Text } from '../ui';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function causesOf(loss: CornerLoss, units: UnitSystem, { compare }: Strings): string {
   const [distance, speed] = [DISTANCE_UNITS[units], SPEED_UNITS[units]];
   const measures = [
@@ -22,7 +24,8 @@ function causesOf(loss: CornerLoss, units: UnitSystem, { compare }: Strings): st
     { amount: loss.lineShorterM, unit: distance, say: compare.line },
   ];
   const clauses = measures.flatMap(({ amount, unit, say }) => {
-    return amount === null ? [] : [say(formatAmount(amount, unit), amount > 0)];
+    if (amount === null) return [];
+    return [say(formatAmount(amount, unit).replace(' ', NO_BREAK_SPACE), amount > 0)];
   });
   return clauses.length > 0 ? compare.sentence(clauses) : compare.noOneCause;
 }

@@ -12,7 +12,7 @@ export function PartCard({ part, wear, onPress }: FittedPart & { onPress(): void
   return (
     <Card onPress={onPress}>
       <NamedWearBar variant="strong" part={part} wear={wear} />
-      <Text variant="detail" color="inkSoft">
+      <Text variant="detail" color="inkSoft" numberOfLines={2}>
         {joinFacts(partBrand(part), used)}
       </Text>
     </Card>

@@ -71,31 +71,33 @@ export function MapFrame(props: MapFrameProps): ReactElement {
 
   return (
     <RowGroup>
-      <View
-        // A hidden screen measures 0.
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-        style={[styles.frame, { height }]}
-      >
-        <View aria-hidden style={styles.drawing}>
-          {NativeMap && !props.isGridOnly ? (
-            <TileMap NativeMap={NativeMap} {...ground} />
-          ) : (
-            <GridMap {...ground} />
-          )}
-          {line && <StartFinish viewport={viewport} line={line} />}
+      <Row gap="none">
+        <View
+          // A hidden screen measures 0.
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+          style={[styles.frame, { height }]}
+        >
+          <View aria-hidden style={styles.drawing}>
+            {NativeMap && !props.isGridOnly ? (
+              <TileMap NativeMap={NativeMap} {...ground} />
+            ) : (
+              <GridMap {...ground} />
+            )}
+            {line && <StartFinish viewport={viewport} line={line} />}
+          </View>
+          <GestureDetector gesture={gestures}>
+            <View
+              accessible
+              role="img"
+              collapsable={false}
+              {...props.accessibility}
+              style={{ height }}
+            />
+          </GestureDetector>
+          {props.children?.(viewport)}
         </View>
-        <GestureDetector gesture={gestures}>
-          <View
-            accessible
-            role="img"
-            collapsable={false}
-            {...props.accessibility}
-            style={{ height }}
-          />
-        </GestureDetector>
-        {props.children?.(viewport)}
-        {!speeds && !props.isCompact && <View style={styles.corner}>{zoomButtons}</View>}
-      </View>
+        {!speeds && !props.isCompact && zoomButtons}
+      </Row>
       {speeds && !props.isCompact && (
         <Row gap="none" style={styles.footer}>
           <Column grows>
@@ -109,8 +111,7 @@ export function MapFrame(props: MapFrameProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { flex: 1, overflow: 'hidden' },
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  corner: { position: 'absolute', right: 0, bottom: 0 },
   footer: { paddingLeft: space.base },
 });

@@ -26,5 +26,5 @@ export function ZoomButtons({ isUpright, onZoomIn, onZoomOut }: ZoomButtonsProps
 
 const styles = StyleSheet.create({
   upright: { flexDirection: 'column-reverse' },
-  backing: { position: 'absolute', inset: space.tight, borderRadius: corner.pill, opacity: 0.9 },
+  backing: { position: 'absolute', inset: space.tight, borderRadius: corner.pill },
 });

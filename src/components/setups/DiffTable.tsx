@@ -117,7 +117,12 @@ export function DiffTable({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 44, paddingHorizontal: space.base, paddingVertical: space.hair },
+  row: {
+    minHeight: 44,
+    alignContent: 'center',
+    paddingHorizontal: space.base,
+    paddingVertical: space.tight,
+  },
   name: { flexGrow: 1, flexShrink: 1 },
   shrinks: { flexShrink: 1 },
   after: { flexShrink: 1, minWidth: space.screen },

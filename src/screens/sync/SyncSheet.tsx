@@ -31,6 +31,13 @@ export function SyncSheet({ onClose }: { onClose(): void }): ReactElement {
       {queue.refusal !== null && (
         <Banner tone="error" title={sync.someRefused} message={sync.refusal(queue.refusal)} />
       )}
+      <Button
+        variant="secondary"
+        icon="sync-outline"
+        label={sync.syncNow}
+        isBusy={isSyncing}
+        onPress={syncNow}
+      />
       {queue.total > 0 && (
         <Field label={sync.waiting}>
           <RowGroup>
@@ -45,13 +52,6 @@ export function SyncSheet({ onClose }: { onClose(): void }): ReactElement {
       <Text variant="detail" color="inkSoft">
         {sync.neverSent}
       </Text>
-      <Button
-        variant="secondary"
-        icon="sync-outline"
-        label={sync.syncNow}
-        isBusy={isSyncing}
-        onPress={syncNow}
-      />
     </Sheet>
   );
 }

@@ -11,8 +11,8 @@ export const recording = {
   car: 'Car',
   joinsEvent: 'Joins today’s event.',
   startsEvent: 'Starts a new event for today.',
-  speak: { title: 'Speak lap times', detail: 'After each lap, while the screen is on' },
-  hide: { title: 'Hide times while driving', detail: 'Not shown or spoken until you stop' },
+  speak: { title: 'Speak lap times', detail: 'While the screen is on' },
+  hide: { title: 'Hide times while driving', detail: 'Neither shown nor spoken' },
   forceQuitReminder: 'Locking the phone is fine. Swiping the app away stops GPS.',
 
   blockers: {

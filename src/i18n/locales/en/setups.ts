@@ -3,7 +3,7 @@ import { common } from './common';
 export const setups = {
   title: 'Setup',
   add: 'Add setup',
-  addDetail: 'Pressures, alignment, dampers and wing',
+  addDetail: 'Pressures, alignment and dampers',
   edit: 'Edit setup',
   blank: 'Nothing is filled in yet.',
   emptyTitle: 'No setups yet',

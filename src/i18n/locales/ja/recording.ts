@@ -14,7 +14,7 @@ export const recording: typeof english = {
   joinsEvent: '今日の走行会に追加します。',
   startsEvent: '今日の走行会を新しく作成します。',
   speak: { title: 'ラップタイムを読み上げる', detail: '画面の点灯中、1周ごとに' },
-  hide: { title: '走行中はタイムを隠す', detail: '停止するまで表示も読み上げもしません' },
+  hide: { title: '走行中はタイムを隠す', detail: '表示も読み上げもしません' },
   forceQuitReminder: '画面ロック中も計測できます。アプリを終了するとGPSが止まります。',
 
   blockers: {

@@ -3,7 +3,7 @@ import type { setups as english } from '../en/setups';
 export const setups: typeof english = {
   title: 'セッティング',
   add: 'セッティングを追加',
-  addDetail: '空気圧、アライメント、減衰力、ウイング',
+  addDetail: '空気圧、アライメント、減衰力',
   edit: 'セッティングを編集',
   blank: 'まだ何も入力されていません。',
   emptyTitle: 'セッティングはまだありません',

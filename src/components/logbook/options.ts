@@ -23,7 +23,7 @@ export function eventOptions(
 ): Option<string>[] {
   return events.map((event) => ({
     value: event.id,
-    label: `${placeName(event.trackName, event.layoutName)}, ${common.date(event.date)}`,
+    label: `${common.date(event.date)}, ${placeName(event.trackName, event.layoutName)}`,
     detail: event.carName ?? undefined,
   }));
 }

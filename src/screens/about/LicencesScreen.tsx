@@ -32,7 +32,7 @@ export function LicencesScreen(): ReactElement {
           {/* An iPhone draws each Text as one picture, and leaves a very tall one blank. */}
           {opened.text.split(/\n\s*\n/).map((paragraph, index) => (
             <Text key={index} variant="detail" color="inkSoft" selectable>
-              {paragraph}
+              {paragraph.replace(/\s+/g, ' ').trim()}
             </Text>
           ))}
           <Text variant="caption">{opened.packages.join(', ')}</Text>

@@ -59,7 +59,7 @@ export function SignInScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   story: { flexGrow: 1, padding: space.wide, gap: space.wide },
-  headline: { fontSize: typeSize.figure, letterSpacing: -1 },
+  headline: { fontSize: typeSize.figure, lineHeight: 44, letterSpacing: -1 },
   actions: { paddingHorizontal: space.wide },
   links: { justifyContent: 'center' },
 });

@@ -2,8 +2,7 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   headline: 'すべてのラップ、\nすべてのシーズン',
-  pitch:
-    'スマートフォンで計測しても、カメラやロガーから取り込んでも。速くなっていく自分が見えます。無料、広告なし。',
+  pitch: 'ラップを計測、インポートして、速くなる自分を記録。無料、広告なし。',
   data: {
     phone: { title: '端末にだけ保存', detail: '走行軌跡と動画' },
     account: { title: 'アカウントに同期', detail: 'サーキット、タイム、ガレージ、メモ' },

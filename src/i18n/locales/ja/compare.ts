@@ -29,7 +29,7 @@ export const compare: typeof english = {
   noCornerStandsOut: 'GPSの誤差を超えてタイムを失ったコーナーはありません。',
   coarseRate: 'ブレーキングポイントの比較には、両方のラップで5 Hz以上のGPSが必要です。',
   corner: (number) => `コーナー ${number}`,
-  seconds: (figure) => `${figure}秒`,
+  seconds: (figure) => `${figure} s`,
   braked: (distance, isEarlier) => `ブレーキ開始が${distance}${isEarlier ? '手前' : '奥'}`,
   atApex: (speed, isSlower) => `エイペックスで${speed}${isSlower ? '遅い' : '速い'}`,
   atExit: (speed, isSlower) => `立ち上がりで${speed}${isSlower ? '遅い' : '速い'}`,

@@ -24,7 +24,7 @@ export const progress: typeof english = {
   seasonGain: '前シーズン比',
   seasonPair: (year, overYear) => `${year}年 対 ${overYear}年`,
   noEarlierSeason: '前シーズンなし',
-  seconds: (figure) => `${figure}秒`,
+  seconds: (figure) => `${figure} s`,
 
   seasons: 'シーズン',
   emptyTitle: 'まだラップがありません',

@@ -1,8 +1,5 @@
 import Sqlite from 'libsql';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
-import { setImmediate } from 'node:timers/promises';
-import type { SqliteConnection, SqliteFiles, SqlValue } from '../src/device/sqlite';
+import type { SqliteFiles, SqlValue } from '../src/device/sqlite';
 
 type Row = Record<string, unknown>;
 
@@ -14,7 +11,7 @@ function withByteArrays(row: Row): Row {
   return row;
 }
 
-function run(sqlite: Sqlite.Database, sql: string, values: SqlValue[]): Row[] {
+export function runStatement(sqlite: Sqlite.Database, sql: string, values: SqlValue[]): Row[] {
   const statement = sqlite.prepare(sql);
   if (statement.columns().length > 0) {
     return (statement.all(values.map(toBound)) as Row[]).map(withByteArrays);
@@ -29,7 +26,11 @@ export function memorySqliteFiles(): SqliteFiles & { names(): string[] } {
 
   function forgetConnection(sqlite: Sqlite.Database) {
     if (sqlite.inTransaction) sqlite.exec('rollback');
-    for (const { type, name } of run(sqlite, 'select type, name from temp.sqlite_schema', [])) {
+    for (const { type, name } of runStatement(
+      sqlite,
+      'select type, name from temp.sqlite_schema',
+      [],
+    )) {
       sqlite.exec(`drop ${type} temp.${name}`);
     }
   }
@@ -47,7 +48,7 @@ export function memorySqliteFiles(): SqliteFiles & { names(): string[] } {
         return file.sqlite;
       };
       return {
-        run: async (sql, values) => run(opened(), sql, values),
+        run: async (sql, values) => runStatement(opened(), sql, values),
         runScript: async (sql) => void opened().exec(sql),
         close: async () => void (file.isOpen = false),
       };
@@ -55,24 +56,6 @@ export function memorySqliteFiles(): SqliteFiles & { names(): string[] } {
     async remove(fileName) {
       if (files.get(fileName)?.isOpen) throw new Error('The database is still open.');
       files.delete(fileName);
-    },
-  };
-}
-
-/** SQLite files on disk, for benchmarks. As on a phone, timers can run between statements. */
-export function diskSqliteFiles(folder: string): SqliteFiles {
-  return {
-    async open(fileName): Promise<SqliteConnection> {
-      const sqlite = new Sqlite(join(folder, fileName));
-      return {
-        run: (sql, values) => setImmediate().then(() => run(sqlite, sql, values)),
-        runScript: (sql) => setImmediate().then(() => void sqlite.exec(sql)),
-        close: async () => void sqlite.close(),
-      };
-    },
-    async remove(fileName) {
-      for (const ending of ['', '-wal', '-shm'])
-        rmSync(join(folder, fileName + ending), { force: true });
     },
   };
 }

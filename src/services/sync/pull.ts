@@ -35,10 +35,10 @@ async function collectNews(
 ): Promise<News> {
   const rowsByTable: News['rowsByTable'] = new Map();
   const sessions: News['sessions'] = [];
+  const checkpoint = createCheckpoint({ signal });
   let page: PullReply = { changes: [], cursor: since, more: true };
   while (page.more) {
     page = await server.pull(page.cursor, signal);
-    const checkpoint = createCheckpoint({ signal });
     for (const batch of inBatches(page.changes)) {
       await checkpoint(0);
       for (const change of batch) {

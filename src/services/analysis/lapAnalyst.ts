@@ -56,17 +56,19 @@ export function createLapAnalyst(reader: Reader): LapAnalyst {
 
   return {
     async analyse({ laps, guideLap }) {
+      const checkpoint = createCheckpoint();
       const guide = await guideFor(laps[0]!, guideLap);
+      await checkpoint(0.5);
       return analyseLaps(guide, await Promise.all(laps.map(withTrace)));
     },
 
     async timeSectors({ laps, guideLap }, options) {
-      const { course } = await guideFor(bestLapOf(laps) ?? laps.at(-1)!, guideLap);
       const checkpoint = createCheckpoint(options);
+      const { course } = await guideFor(bestLapOf(laps) ?? laps.at(-1)!, guideLap);
       const sectors: SectorsByLapId = new Map();
       for (const lap of laps.filter(isTimed)) {
-        sectors.set(lap.id, sectorTimesMs(course, await withTrace(lap)));
         await checkpoint(sectors.size / laps.length);
+        sectors.set(lap.id, sectorTimesMs(course, await withTrace(lap)));
       }
       return sectors;
     },

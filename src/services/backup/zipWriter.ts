@@ -4,7 +4,7 @@ import { ArchiveRefusal, LARGEST_ARCHIVE_BYTES } from '../../domain/backup/archi
 import { crc32 } from './crc32';
 
 // Each takes about a frame without a JIT.
-const DEFLATED_SLICE_BYTES = 16 * 1024;
+const DEFLATED_SLICE_BYTES = 8 * 1024;
 const STORED_SLICE_BYTES = 128 * 1024;
 
 interface ZipWriter {

@@ -72,7 +72,9 @@ export function agreementOf(
     let count = 0;
     let firstIndex = 0;
     for (let i = Math.max(0, -shift); i < end && count + end - i >= leastCount; i += 1) {
-      if (!isSameLapTime(firstMs[i]!, secondMs[i + shift]!)) continue;
+      // `isSameLapTime`, written out: an import comes here for every lap in the logbook, many times.
+      const gapMs = firstMs[i]! - secondMs[i + shift]!;
+      if (gapMs > SAME_LAP_MS || gapMs < -SAME_LAP_MS) continue;
       if (count === 0) firstIndex = i;
       count += 1;
     }

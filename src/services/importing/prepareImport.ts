@@ -68,6 +68,7 @@ async function draftOf(
   const cars = await listCars(reader);
   const nearby = await placesNear(recording.trace, places, checkpoint);
   const [best] = nearby;
+  await checkpoint(1);
   const file = timeFile(
     recording,
     best && givesLaps(best.fit) ? lineOf(best.place) : suggestedLine,

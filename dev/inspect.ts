@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
-import { ImportRefusal } from '../src/domain/importRefusal';
+import { ImportRefusal } from '../src/domain/importing/importRefusal';
 import { cutLaps } from '../src/domain/laps/cutLaps';
+import { formatLapTime } from '../src/domain/laps/lapTime';
 import { suggestLine } from '../src/domain/laps/suggestLine';
-import { formatLapTime } from '../src/domain/lapTime';
+import type { TimingLine } from '../src/domain/laps/timingLine';
 import type { InvalidReason } from '../src/domain/rows';
-import type { TimingLine } from '../src/domain/timingLine';
 import { rateHzOf } from '../src/domain/traces/measures';
 import { readRecording } from '../src/telemetry/readRecording';
 import { openDiskFile, type DiskFile } from './diskFile';

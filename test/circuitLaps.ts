@@ -4,7 +4,7 @@ import { simulateStint, type StintOptions } from '../dev/simulation/stint';
 import type { TracedLap } from '../src/domain/analysis/tracedLap';
 import { cutLaps } from '../src/domain/laps/cutLaps';
 import { isTimed } from '../src/domain/laps/lap';
-import type { TimingLine } from '../src/domain/timingLine';
+import type { TimingLine } from '../src/domain/laps/timingLine';
 import type { Trace } from '../src/domain/traces/trace';
 
 /** A live recording's laps from line to line, each with the trace. */

@@ -1,5 +1,5 @@
 import { planeAround } from '../src/domain/geo';
-import type { TimingLine } from '../src/domain/timingLine';
+import type { TimingLine } from '../src/domain/laps/timingLine';
 import { distancesAlong, placeOf, readAt } from '../src/domain/traces/columns';
 import type { Trace } from '../src/domain/traces/trace';
 

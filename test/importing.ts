@@ -1,6 +1,6 @@
 import type { ByteSource } from '../src/domain/byteSource';
 import { lineAcrossTrace } from '../src/domain/laps/lineAcrossTrace';
-import type { TimingLine } from '../src/domain/timingLine';
+import type { TimingLine } from '../src/domain/laps/timingLine';
 import type { Trace } from '../src/domain/traces/trace';
 import { prepareImport } from '../src/services/importing/prepareImport';
 import {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { lineOf } from '../src/domain/laps/timingLine';
 import type { Trace } from '../src/domain/traces/trace';
 import {
   openDatabase,
@@ -6,7 +7,6 @@ import {
   type DatabaseDevice,
 } from '../src/services/database/database';
 import { getRow, saveRows, type Draft } from '../src/services/database/rows';
-import { lineOf } from '../src/domain/timingLine';
 import { addCar } from '../src/services/logbook/cars';
 import { seedDriver } from '../src/services/logbook/driver';
 import { addPlace, type NewPlace } from '../src/services/logbook/places';

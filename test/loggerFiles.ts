@@ -1,7 +1,7 @@
 import type { GeoPoint } from '../src/domain/geo';
 import { cutLaps } from '../src/domain/laps/cutLaps';
 import { isTimed } from '../src/domain/laps/lap';
-import type { TimingLine } from '../src/domain/timingLine';
+import type { TimingLine } from '../src/domain/laps/timingLine';
 import { readRecording } from '../src/telemetry/readRecording';
 import type { Recording } from '../src/telemetry/recording';
 import { fileOf } from './byteSources';

@@ -1,4 +1,4 @@
-import { seasonOf } from '../../src/domain/progress';
+import { seasonOf } from '../../src/domain/progress/progress';
 import type { Conditions } from '../../src/domain/rows';
 import type { Mistake } from '../simulation/car';
 import { GR86, MX5 } from './ids';

@@ -1,5 +1,5 @@
 import { beforeAll, expect, it } from 'vitest';
-import { filteredProgressOf, NO_FILTERS } from '../../src/domain/progressFilters';
+import { filteredProgressOf, NO_FILTERS } from '../../src/domain/progress/progressFilters';
 import type { Database } from '../../src/services/database/database';
 import { listDueParts, listPastParts } from '../../src/services/garage/parts';
 import { listCars } from '../../src/services/logbook/cars';

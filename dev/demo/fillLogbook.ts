@@ -1,6 +1,6 @@
+import { lineColumns, lineOf } from '../../src/domain/laps/timingLine';
 import { createCheckpoint } from '../../src/domain/longJob';
 import type { TableName } from '../../src/domain/rows';
-import { lineColumns, lineOf } from '../../src/domain/timingLine';
 import type { Trace } from '../../src/domain/traces/trace';
 import type { Database, Transaction } from '../../src/services/database/database';
 import {

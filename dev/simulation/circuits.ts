@@ -1,5 +1,5 @@
 import { type GeoPoint, type LocalPlane, planeAround } from '../../src/domain/geo';
-import type { TimingLine } from '../../src/domain/timingLine';
+import type { TimingLine } from '../../src/domain/laps/timingLine';
 import { type Bend, buildRoad, type Road } from './road';
 
 export interface Circuit {

@@ -1,14 +1,14 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { formatGap, formatLapTime, formatSeconds } from '../../src/domain/lapTime';
+import { formatGap, formatLapTime, formatSeconds } from '../../src/domain/laps/lapTime';
 import {
   type EventProgress,
   type Progress,
   type Season,
   type SeasonGain,
   SHORT_TREND_DAYS,
-} from '../../src/domain/progress';
-import type { PublicLayout } from '../../src/domain/publicStats';
-import { BEST_COUNT, formatConsistency } from '../../src/domain/stats';
+} from '../../src/domain/progress/progress';
+import type { PublicLayout } from '../../src/domain/progress/publicStats';
+import { BEST_COUNT, formatConsistency } from '../../src/domain/progress/stats';
 import { progressChart } from './progressChart';
 import { countOf, formatDate } from './wording';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { progressOf } from '../../src/domain/progress';
+import { progressOf } from '../../src/domain/progress/progress';
 import { progressChart } from './progressChart';
 
 it('draws a later, faster event to the right and higher up', () => {

@@ -1,12 +1,12 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { formatLapTime } from '../../src/domain/lapTime';
-import type { Progress } from '../../src/domain/progress';
+import { formatLapTime } from '../../src/domain/laps/lapTime';
+import type { Progress } from '../../src/domain/progress/progress';
 import {
   plotOf,
   type PlotPoint,
   type SeasonBand,
   type TimeTick,
-} from '../../src/domain/progressPlot';
+} from '../../src/domain/progress/progressPlot';
 import { formatDate } from './wording';
 
 /** Positions are percentages, so the chart fits any width while its text keeps its size. */

@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { formatLapTime } from '../../src/domain/lapTime';
-import { type PublicStats, publicStatsOf } from '../../src/domain/publicStats';
+import { formatLapTime } from '../../src/domain/laps/lapTime';
+import { type PublicStats, publicStatsOf } from '../../src/domain/progress/publicStats';
 import type { PublicLogbook } from '../store/store';
 import { layoutCard } from './layoutCard';
 import { LOGO_PATH, page } from './page';

@@ -1,4 +1,4 @@
-import type { PublicEvent } from '../../src/domain/publicStats';
+import type { PublicEvent } from '../../src/domain/progress/publicStats';
 import type { Rows, TableName } from '../../src/domain/rows';
 import type { ShareRequest } from '../../src/domain/wire';
 

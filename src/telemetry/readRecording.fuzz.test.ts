@@ -4,7 +4,7 @@ import { fileOf } from '../../test/byteSources';
 import { CSV_FILES } from '../../test/csvFiles';
 import { gpxFile, nmeaFile, vboFile } from '../../test/loggerFiles';
 import { isSound } from '../../test/soundRecording';
-import { ImportRefusal } from '../domain/importRefusal';
+import { ImportRefusal } from '../domain/importing/importRefusal';
 import { readRecording } from './readRecording';
 
 const LENGTH = 4000;

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../domain/byteSource';
-import { ImportRefusal } from '../domain/importRefusal';
+import { ImportRefusal } from '../domain/importing/importRefusal';
 import { LIMITS } from '../domain/limits';
 import { createCheckpoint, type Checkpoint, type JobOptions } from '../domain/longJob';
 import { readCsv } from './csv/readCsv';

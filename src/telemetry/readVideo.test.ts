@@ -8,7 +8,7 @@ import { goProVideo } from '../../test/video/goPro';
 import { marlinVideo } from '../../test/video/marlin';
 import { box, videoWithoutTelemetry } from '../../test/video/mp4';
 import { importVideo } from '../../test/video/reading';
-import { ImportRefusal } from '../domain/importRefusal';
+import { ImportRefusal } from '../domain/importing/importRefusal';
 import { CancelledError, createCheckpoint } from '../domain/longJob';
 import { isMp4, readVideo } from './readVideo';
 

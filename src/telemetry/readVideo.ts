@@ -1,5 +1,5 @@
 import type { ByteSource } from '../domain/byteSource';
-import { ImportRefusal } from '../domain/importRefusal';
+import { ImportRefusal } from '../domain/importing/importRefusal';
 import type { Checkpoint } from '../domain/longJob';
 import { readGoPro } from './gopro/readGoPro';
 import { codeAt, viewOf } from './mp4/fields';

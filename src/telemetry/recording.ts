@@ -1,5 +1,5 @@
+import type { TimingLine } from '../domain/laps/timingLine';
 import type { Session } from '../domain/rows';
-import type { TimingLine } from '../domain/timingLine';
 import type { Trace } from '../domain/traces/trace';
 
 /** One video file of a recording. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { AnalysedLap } from '../../domain/analysis/analyseLaps';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
 import { space } from '../../theme';
 import { verdictOf } from '../laps/lapVerdict';

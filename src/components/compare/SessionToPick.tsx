@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { LoggedLap, SessionFacts } from '../../domain/analysis/loggedLap';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { verdictOf } from '../laps/lapVerdict';
 import { Column, Icon, ListRow, RowGroup, Tappable, Text } from '../ui';
 import { howTimed, whenDriven } from './sessionWords';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LapAnalysis } from '../../domain/analysis/analyseLaps';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import type { UnitSystem } from '../../domain/units';
 import { space } from '../../theme';
 import { useChannels } from '../charts/channels';

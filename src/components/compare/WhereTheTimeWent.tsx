@@ -4,7 +4,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import type { LapAnalysis } from '../../domain/analysis/analyseLaps';
 import { hasFineRate } from '../../domain/analysis/compareLaps';
 import type { CornerLoss } from '../../domain/analysis/cornerLosses';
-import { formatGap } from '../../domain/lapTime';
+import { formatGap } from '../../domain/laps/lapTime';
 import { DISTANCE_UNITS, SPEED_UNITS, type UnitSystem } from '../../domain/units';
 import type { Strings } from '../../i18n';
 import { space } from '../../theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { HistoryPlan, PlannedDay } from '../../domain/history/plan';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts, placeName } from '../../domain/names';
 import { Chip, Column, ListRow, Section, Text } from '../ui';
 import { FoldedRows } from './FoldedRows';

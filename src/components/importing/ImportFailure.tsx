@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { Banner } from '../ui';
 
 /** Why a file gave no laps, and what to do about it. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import type { Counted } from '../../domain/importing/sameRun';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
-import type { Counted } from '../../domain/sameRun';
 import type { SessionSummary } from '../../domain/summaries';
 import { Banner, Choices, Column, Divider, optionsOf, Row, Text } from '../ui';
 

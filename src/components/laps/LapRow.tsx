@@ -4,7 +4,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatSectorTime, type SectorTimesMs } from '../../domain/analysis/sectors';
 import { isTimed } from '../../domain/laps/lap';
-import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { formatGap, formatLapTime } from '../../domain/laps/lapTime';
 import type { Lap } from '../../domain/rows';
 import { corner, space } from '../../theme';
 import { Column, Icon, Row, Tappable, Text } from '../ui';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { LoggedLap } from '../../domain/analysis/loggedLap';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { IconButton, Row, StepButton, Text } from '../ui';
 
 interface LapStepperProps {

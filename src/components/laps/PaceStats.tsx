@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime, formatSeconds } from '../../domain/lapTime';
-import { BEST_COUNT, formatConsistency } from '../../domain/stats';
+import { formatLapTime, formatSeconds } from '../../domain/laps/lapTime';
+import { BEST_COUNT, formatConsistency } from '../../domain/progress/stats';
 import { Row, Stat, StepButton } from '../ui';
 
 interface PaceStatsProps {

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { OptimalLap } from '../../domain/analysis/sectors';
-import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { formatGap, formatLapTime } from '../../domain/laps/lapTime';
+import { BEST_COUNT, bestAverageMs, consistencyPercent } from '../../domain/progress/stats';
 import type { Lap } from '../../domain/rows';
-import { BEST_COUNT, bestAverageMs, consistencyPercent } from '../../domain/stats';
 import { Card, Divider, Row, Stat } from '../ui';
 import { PaceStats } from './PaceStats';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatGap } from '../../domain/lapTime';
+import { formatGap } from '../../domain/laps/lapTime';
 import type { ColorName } from '../../theme';
 import { Text } from '../ui';
 

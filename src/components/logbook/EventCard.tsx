@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts, placeName } from '../../domain/names';
 import type { EventSummary } from '../../domain/summaries';
 import { Card, Chip, Column, Icon, Row, Stat, Text } from '../ui';

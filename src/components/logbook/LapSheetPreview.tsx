@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { lapTimesOf, type SheetLine } from '../../domain/text/readLapSheet';
 import { Banner, Column, Text } from '../ui';
 

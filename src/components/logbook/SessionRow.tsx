@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
 import type { SessionSummary } from '../../domain/summaries';
 import { Chip, ListRow, Text } from '../ui';

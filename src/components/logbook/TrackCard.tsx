@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
+import { lineOf } from '../../domain/laps/timingLine';
 import { joinFacts } from '../../domain/names';
 import type { TrackSummary } from '../../domain/summaries';
-import { lineOf } from '../../domain/timingLine';
 import { space } from '../../theme';
 import { IconButton, ListRow, Row, RowGroup, Text } from '../ui';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { distanceM, planeAround, type GeoPoint } from '../../domain/geo';
-import { centreOf, type TimingLine } from '../../domain/timingLine';
+import { centreOf, type TimingLine } from '../../domain/laps/timingLine';
 import { Column, Text } from '../ui';
 import { MapFrame, type MapProps } from './MapFrame';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { GeoPoint } from '../../domain/geo';
 import { lineAcrossTrace } from '../../domain/laps/lineAcrossTrace';
-import { centreOf, type TimingLine } from '../../domain/timingLine';
+import { centreOf, type TimingLine } from '../../domain/laps/timingLine';
 import { positionAt } from '../../domain/traces/measures';
 import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import { Button, Column, Row, Text } from '../ui';

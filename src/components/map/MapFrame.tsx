@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
 import { useNativeViews } from '../../contexts/NativeViewsContext';
 import type { GeoPoint } from '../../domain/geo';
-import type { TimingLine } from '../../domain/timingLine';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import type { UnitSystem } from '../../domain/units';
 import { space } from '../../theme';
 import { Column, Row, RowGroup, TAP_SLOP } from '../ui';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
-import { centreOf, type TimingLine } from '../../domain/timingLine';
+import { centreOf, type TimingLine } from '../../domain/laps/timingLine';
 import { toScreen, type ScreenPoint, type Viewport } from './viewport';
 
 const CHEQUER = 4;

@@ -6,7 +6,7 @@ import { driveLaps, loopPlane } from '../../../test/driving';
 import { NativeViewsContext } from '../../contexts/NativeViewsContext';
 import type { NativeMapProps } from '../../device/map';
 import type { NativeViews } from '../../device/views';
-import type { TimingLine } from '../../domain/timingLine';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import { LinePicker } from './LinePicker';
 import { TrackMap } from './TrackMap';
 

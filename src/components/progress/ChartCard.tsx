@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import type { Progress } from '../../domain/progress';
-import type { ShownEvent } from '../../domain/progressFilters';
-import { plotOf } from '../../domain/progressPlot';
+import type { Progress } from '../../domain/progress/progress';
+import type { ShownEvent } from '../../domain/progress/progressFilters';
+import { plotOf } from '../../domain/progress/progressPlot';
 import { space } from '../../theme';
 import { Column, Row, RowGroup, StepButton, Text } from '../ui';
 import { BestMark } from './BestMark';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
-import type { EventProgress } from '../../domain/progress';
-import type { ShownEvent } from '../../domain/progressFilters';
+import type { EventProgress } from '../../domain/progress/progress';
+import type { ShownEvent } from '../../domain/progress/progressFilters';
 import { CONDITIONS } from '../../domain/rows';
 import { Column, ListRow, Text } from '../ui';
 import { BestMark } from './BestMark';

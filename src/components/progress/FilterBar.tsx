@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import type { FilterChoices, ProgressFilters } from '../../domain/progressFilters';
+import type { FilterChoices, ProgressFilters } from '../../domain/progress/progressFilters';
 import { Row, SelectField, type Option } from '../ui';
 
 interface FilterProps<Value> {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatGap, formatLapTime } from '../../domain/lapTime';
+import { formatGap, formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
-import type { Progress } from '../../domain/progress';
-import type { ShownEvent } from '../../domain/progressFilters';
+import type { Progress } from '../../domain/progress/progress';
+import type { ShownEvent } from '../../domain/progress/progressFilters';
 import { Card, Chip, Icon, Row, Stat } from '../ui';
 
 interface PersonalBestCardProps {

@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { PlotPoint, ProgressPlot } from '../../domain/progressPlot';
+import type { PlotPoint, ProgressPlot } from '../../domain/progress/progressPlot';
 import { fontFamily } from '../../theme';
 import { circlesPath, diamondsPath, segmentsPath } from './plotPaths';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatLapTime } from '../../domain/lapTime';
-import type { Season } from '../../domain/progress';
-import type { ShownEvent } from '../../domain/progressFilters';
+import { formatLapTime } from '../../domain/laps/lapTime';
+import type { Season } from '../../domain/progress/progress';
+import type { ShownEvent } from '../../domain/progress/progressFilters';
 import { TimeGap } from '../laps/TimeGap';
 import { Column, Icon, ListRow, RowGroup, Section, Tappable, Text } from '../ui';
 import { EventLine, type EventLinks } from './EventLine';

@@ -7,8 +7,12 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useStrings } from '../../contexts/LanguageContext';
-import type { ShownEvent } from '../../domain/progressFilters';
-import { nearestPoint, type PlotPoint, type ProgressPlot } from '../../domain/progressPlot';
+import type { ShownEvent } from '../../domain/progress/progressFilters';
+import {
+  nearestPoint,
+  type PlotPoint,
+  type ProgressPlot,
+} from '../../domain/progress/progressPlot';
 import { TAP_SLOP, WITHIN_SLOP } from '../ui';
 import { MARGIN, PlotDrawing } from './PlotDrawing';
 

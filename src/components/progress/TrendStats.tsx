@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatGap } from '../../domain/lapTime';
-import { SHORT_TREND_DAYS, type Progress } from '../../domain/progress';
+import { formatGap } from '../../domain/laps/lapTime';
+import { SHORT_TREND_DAYS, type Progress } from '../../domain/progress/progress';
 import { gapColor } from '../laps/TimeGap';
 import { Card, Row, Stat } from '../ui';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatGap } from '../../domain/lapTime';
+import { formatGap } from '../../domain/laps/lapTime';
 import { space, type ColorName } from '../../theme';
 import { BigFigure } from './BigFigure';
 import { Dial } from './Dial';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import type { CutLap } from '../../domain/laps/lap';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import type { LiveRecording } from '../../domain/liveRecording';
 import { joinFacts } from '../../domain/names';
 import type { ColorName } from '../../theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime, formatSeconds } from '../../domain/lapTime';
+import { formatLapTime, formatSeconds } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
 import { Stat } from '../ui';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Progress } from '../../domain/progress';
-import { plotOf } from '../../domain/progressPlot';
+import type { Progress } from '../../domain/progress/progress';
+import { plotOf } from '../../domain/progress/progressPlot';
 import { MARGIN, PlotDrawing } from '../progress/PlotDrawing';
 
 const PLOT_HEIGHT = 100;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage, useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime, formatSeconds } from '../../domain/lapTime';
+import { formatLapTime, formatSeconds } from '../../domain/laps/lapTime';
 import { joinFacts, placeName } from '../../domain/names';
-import type { Season } from '../../domain/progress';
-import type { PublicLayout, PublicStats } from '../../domain/publicStats';
-import { BEST_COUNT, formatConsistency } from '../../domain/stats';
+import type { Season } from '../../domain/progress/progress';
+import type { PublicLayout, PublicStats } from '../../domain/progress/publicStats';
+import { BEST_COUNT, formatConsistency } from '../../domain/progress/stats';
 import { space } from '../../theme';
 import { TimeGap } from '../laps/TimeGap';
 import { Card, Column, Divider, Row, Stat, Text } from '../ui';

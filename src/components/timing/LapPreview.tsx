@@ -4,7 +4,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { bestLapOf } from '../../domain/analysis/loggedLap';
 import type { ChosenLap } from '../../domain/laps/carryChoices';
 import { timedLapsOf } from '../../domain/laps/lap';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
 import { space } from '../../theme';
 import { verdictOf } from '../laps/lapVerdict';

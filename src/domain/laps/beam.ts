@@ -1,8 +1,8 @@
 import { distanceM, type GeoPoint, planeAround } from '../geo';
-import { centreOf, type TimingLine } from '../timingLine';
 import { positionAt } from '../traces/measures';
 import { surveyOf } from '../traces/survey';
 import type { Trace } from '../traces/trace';
+import { centreOf, type TimingLine } from './timingLine';
 
 /** A phone's position is often a track's width out, so every line is timed as 50 m or wider. */
 export const LEAST_HALF_WIDTH_M = 25;

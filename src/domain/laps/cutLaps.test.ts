@@ -18,10 +18,10 @@ import {
   withoutFixes,
   withStop,
 } from '../../../test/driving';
-import type { TimingLine } from '../timingLine';
 import type { Trace } from '../traces/trace';
 import { cutLaps, type CutOptions } from './cutLaps';
 import { learnLengthM } from './judgeLaps';
+import type { TimingLine } from './timingLine';
 
 const cut = (trace: Trace, options: Partial<CutOptions> = {}) =>
   cutLaps(trace, startFinish, { lengthM: null, isImported: false, ...options });

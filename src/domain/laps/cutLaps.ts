@@ -1,4 +1,3 @@
-import type { TimingLine } from '../timingLine';
 import { surveyOf } from '../traces/survey';
 import type { Trace } from '../traces/trace';
 import { crossingsAmong } from './crossings';
@@ -7,6 +6,7 @@ import type { CutLap } from './lap';
 import { onOwnRoad } from './ownRoad';
 import { findPasses } from './passes';
 import { squareLine } from './squareLine';
+import type { TimingLine } from './timingLine';
 
 /** Less than this between two crossings is a spin, or the pause between two outings of a file. */
 const SHORTEST_LAP_M = 150;

@@ -1,12 +1,12 @@
 import { median } from 'simple-statistics';
 import type { Layout } from '../rows';
-import { AT_TRACK_M, centreOf, lineOf, type LineColumns } from '../timingLine';
 import { distanceToTraceM } from '../traces/measures';
 import { thinTrace } from '../traces/thin';
 import type { Trace } from '../traces/trace';
 import { cutLaps } from './cutLaps';
 import { isUsualDistance } from './judgeLaps';
 import { timedLapsOf } from './lap';
+import { AT_TRACK_M, centreOf, lineOf, type LineColumns } from './timingLine';
 
 const SEARCH_STEP_MS = 20_000;
 

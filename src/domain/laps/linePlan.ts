@@ -1,8 +1,8 @@
-import { lineOf, type TimingLine } from '../timingLine';
 import type { Trace } from '../traces/trace';
 import { cutLaps } from './cutLaps';
 import { timedLapsOf, type CutLap } from './lap';
 import { givesLaps, type LayoutFit, type LayoutGeometry } from './layoutFit';
+import { lineOf, type TimingLine } from './timingLine';
 
 /** A trace that is about to be timed at a layout. */
 export interface LineSetting {

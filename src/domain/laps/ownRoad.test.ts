@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { timedLaps } from '../../../test/circuitLaps';
 import { driveRoute, loopPlane, startFinish, type Waypoint } from '../../../test/driving';
-import type { TimingLine } from '../timingLine';
+import type { TimingLine } from './timingLine';
 
 /** 4,020 m. Half way round, a diagonal crosses the main straight just after the line. */
 const FIGURE_EIGHT: Waypoint[] = [

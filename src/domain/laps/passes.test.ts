@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { driveLoops, fixesOf, pointOnLoop, startFinish, withDrift } from '../../../test/driving';
-import type { TimingLine } from '../timingLine';
 import type { Trace } from '../traces/trace';
 import { passesNearLine } from './passes';
+import type { TimingLine } from './timingLine';
 
 function secondsNear(trace: Trace, line: TimingLine) {
   const fixes = fixesOf(trace);

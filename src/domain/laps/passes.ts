@@ -1,11 +1,11 @@
 import { median } from 'simple-statistics';
 import { type GeoPoint, METRES_PER_DEGREE_LAT, metresPerDegreeLon, planeAround } from '../geo';
-import { centreOf, type TimingLine } from '../timingLine';
 import { indexAtOrBefore, readAt } from '../traces/columns';
 import { LONGEST_STEP_MS, STOPPED_MPS, surveyOf } from '../traces/survey';
 import type { Trace } from '../traces/trace';
 import { type Beam, beamAlong } from './beam';
 import { closestOnStep } from './squareLine';
+import { centreOf, type TimingLine } from './timingLine';
 
 /** Phone GPS can drift so far that a pass this far from the centre was really on the track. */
 const DRIFT_REACH_M = 60;

@@ -1,10 +1,10 @@
 import { max, min } from 'simple-statistics';
 import { type GeoPoint, type LocalPlane, planeAround } from '../geo';
-import { centreOf, type TimingLine } from '../timingLine';
 import { LONGEST_STEP_MS, STOPPED_MPS } from '../traces/survey';
 import { thinTrace } from '../traces/thin';
 import type { Trace } from '../traces/trace';
 import { type Beam, beamAcrossPath, beamAlong, LEAST_HALF_WIDTH_M } from './beam';
+import { centreOf, type TimingLine } from './timingLine';
 
 const SEARCH_STEP_MS = 1000;
 /** A pass this much further off than the nearest is on another part of the circuit. */

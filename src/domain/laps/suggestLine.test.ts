@@ -5,8 +5,8 @@ import { simulateStint } from '../../../dev/simulation/stint';
 import { timedLaps } from '../../../test/circuitLaps';
 import { driveLoops, driveRoute, pointOnLoop, startFinish, traceOf } from '../../../test/driving';
 import { distanceM } from '../geo';
-import { centreOf } from '../timingLine';
 import { suggestLine } from './suggestLine';
+import { centreOf } from './timingLine';
 
 it("takes the file's own gate", () => {
   const line = suggestLine(driveLoops({ loops: 3 }), { gate: startFinish })!;

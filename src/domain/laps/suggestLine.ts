@@ -1,7 +1,6 @@
 import { median } from 'simple-statistics';
 import { distanceM, type GeoPoint } from '../geo';
 import type { Checkpoint } from '../longJob';
-import type { TimingLine } from '../timingLine';
 import { indexAtOrBefore, readAt } from '../traces/columns';
 import { surveyOf } from '../traces/survey';
 import { thinTrace } from '../traces/thin';
@@ -12,6 +11,7 @@ import { isUsualDistance } from './judgeLaps';
 import { type CutLap, endMsOf, timedLapsOf } from './lap';
 import { findPasses } from './passes';
 import { squareLine } from './squareLine';
+import type { TimingLine } from './timingLine';
 
 /** Every trial cuts the whole trace, so it is thinned first, and more so when it is long. */
 const SEARCH_STEP_MS = { usual: 1000, long: 2000 };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatLapTime } from '../lapTime';
+import { formatLapTime } from '../laps/lapTime';
 import { parseLapTime } from './parseLapTime';
 
 it.each([

@@ -1,5 +1,5 @@
 import { distanceM, type GeoPoint } from '../geo';
-import { ImportRefusal } from '../importRefusal';
+import { ImportRefusal } from '../importing/importRefusal';
 import { LIMITS } from '../limits';
 import { indexAtOrBefore } from './columns';
 import type { Trace } from './trace';

@@ -4,7 +4,7 @@ import { phoneWithCar, TODAY, WORN_PADS } from '../../../test/garage';
 import { fillIn, tap } from '../../../test/gestures';
 import { givenLayout } from '../../../test/logbook';
 import { openApp } from '../../../test/openApp';
-import { lineColumns } from '../../domain/timingLine';
+import { lineColumns } from '../../domain/laps/timingLine';
 import { editRow, getRow } from '../../services/database/rows';
 import { measurePart } from '../../services/garage/partChanges';
 

@@ -4,13 +4,13 @@ import { useMemo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useDatabase, useServices } from '../../contexts/ServicesContext';
+import type { Counted } from '../../domain/importing/sameRun';
 import {
   planLine,
   type LineChoice,
   type LinePlan,
   type LineSetting,
 } from '../../domain/laps/linePlan';
-import type { Counted } from '../../domain/sameRun';
 import type { SessionSummary } from '../../domain/summaries';
 import { findSameRunOn } from '../../services/importing/findSameRun';
 import { lineSettingOf, type ImportDraft } from '../../services/importing/prepareImport';

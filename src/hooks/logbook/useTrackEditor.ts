@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
+import { lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { isSameName, placeName } from '../../domain/names';
-import { lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Strings } from '../../i18n';
 import { deleteLayout, deleteTrack } from '../../services/logbook/deleting';
 import {

@@ -3,7 +3,8 @@ import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
+import { CONDITIONS } from '../../domain/rows';
 import { lapTimesOf, readLapSheet, type SheetLine } from '../../domain/text/readLapSheet';
 import type { Strings } from '../../i18n';
 import {
@@ -12,7 +13,6 @@ import {
   loadTypedSession,
   type TypedSession,
 } from '../../services/logbook/typedSessions';
-import { CONDITIONS } from '../../domain/rows';
 import { notesText } from '../forms/fields';
 import { useEditor, type Editor } from '../forms/useEditor';
 import { useLogbookQuery } from '../useLogbookQuery';

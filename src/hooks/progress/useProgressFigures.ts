@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { Progress } from '../../domain/progress';
+import type { Progress } from '../../domain/progress/progress';
 import {
   filterChoicesOf,
   filteredProgressOf,
@@ -9,8 +9,8 @@ import {
   type FilterChoices,
   type ProgressFilters,
   type ShownEvent,
-} from '../../domain/progressFilters';
-import { BEST_COUNT } from '../../domain/stats';
+} from '../../domain/progress/progressFilters';
+import { BEST_COUNT } from '../../domain/progress/stats';
 
 interface ProgressFigures {
   /** Over every lap at the layout. Null if there is none. */

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDatabase, useServices } from '../../contexts/ServicesContext';
-import type { PublicStats } from '../../domain/publicStats';
+import type { PublicStats } from '../../domain/progress/publicStats';
 import {
   loadPublicStats,
   loadShareSettings,

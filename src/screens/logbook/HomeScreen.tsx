@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { seasonOf } from '../../domain/progress';
+import { seasonOf } from '../../domain/progress/progress';
 import { useEventList } from '../../hooks/logbook/useEventList';
 import { space } from '../../theme';
 import { WearWarnings } from '../garage/WearWarnings';

@@ -4,7 +4,7 @@ import { LinePicker } from '../../components/map/LinePicker';
 import { Banner, Button, Column, Row, Text } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useNativeViews } from '../../contexts/NativeViewsContext';
-import { centreOf, type TimingLine } from '../../domain/timingLine';
+import { centreOf, type TimingLine } from '../../domain/laps/timingLine';
 import { useCurrentPosition } from '../../hooks/logbook/useCurrentPosition';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnits } from '../../hooks/useUnits';

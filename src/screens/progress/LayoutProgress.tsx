@@ -8,7 +8,7 @@ import { SeasonList } from '../../components/progress/SeasonList';
 import { TrendStats } from '../../components/progress/TrendStats';
 import { Button, Card, EmptyState } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { isFiltered, NO_FILTERS, type DrivenEvent } from '../../domain/progressFilters';
+import { isFiltered, NO_FILTERS, type DrivenEvent } from '../../domain/progress/progressFilters';
 import { useProgressFigures } from '../../hooks/progress/useProgressFigures';
 
 interface LayoutProgressProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BigFigure } from '../../components/recording/BigFigure';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatToTenths } from '../../domain/lapTime';
+import { formatToTenths } from '../../domain/laps/lapTime';
 import { useElapsedMs } from '../../hooks/recording/useElapsedMs';
 
 /** The running lap time, to a tenth. Nothing else renders when it ticks. */

@@ -4,7 +4,7 @@ import { DiffTable } from '../../components/setups/DiffTable';
 import { PaceComparison } from '../../components/setups/PaceComparison';
 import { EmptyState, Loaded, Pair, Screen, SelectField } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
 import { diffSheets } from '../../domain/setups/diff';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';

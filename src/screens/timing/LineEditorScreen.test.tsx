@@ -5,7 +5,7 @@ import { lineAt } from '../../../test/importing';
 import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
 import { openApp } from '../../../test/openApp';
 import { offlinePhone, type TestPhone } from '../../../test/testPhone';
-import { lineOf, type TimingLine } from '../../domain/timingLine';
+import { lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { getRow } from '../../services/database/rows';
 import { listLaps } from '../../services/logbook/laps';
 import { timeSession } from '../../services/logbook/sessions';

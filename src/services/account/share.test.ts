@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { createMemoryStore } from '../../../test/memoryStore';
 import { givenEvent, givenSession } from '../../../test/logbook';
+import { createMemoryStore } from '../../../test/memoryStore';
 import { phoneOn, setSignal } from '../../../test/syncedPhones';
 import type { TestPhone } from '../../../test/testPhone';
 import { createTestApp } from '../../../test/testServer';
-import { publicStatsOf } from '../../domain/publicStats';
+import { publicStatsOf } from '../../domain/progress/publicStats';
 import { deleteEvent } from '../logbook/deleting';
 import {
   loadPublicStats,

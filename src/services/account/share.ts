@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { publicStatsOf, type PublicStats } from '../../domain/publicStats';
+import { publicStatsOf, type PublicStats } from '../../domain/progress/publicStats';
 import type { ShareReply, ShareRequest } from '../../domain/wire';
 import type { Database } from '../database/database';
 import { readLocalValue, writeLocalValue } from '../database/localValues';

@@ -1,5 +1,5 @@
+import { lineOf } from '../../domain/laps/timingLine';
 import type { Lap, Session } from '../../domain/rows';
-import { lineOf } from '../../domain/timingLine';
 import { findUndeleted, getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';

@@ -1,10 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
+import { groupBy } from '../../domain/groupBy';
 import { sheetCarName } from '../../domain/history/carNames';
 import { escapeFormulas } from '../../domain/history/formulas';
-import { formatLapTime } from '../../domain/lapTime';
+import { formatLapTime } from '../../domain/laps/lapTime';
 import type { Lap, Session } from '../../domain/rows';
-import { groupBy } from '../../domain/groupBy';
 import type { AllRows } from './snapshot';
 
 /** Without it, Excel reads the file in the computer's legacy encoding. */

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Files } from '../../device/files';
+import { lineOf } from '../../domain/laps/timingLine';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
-import { lineOf } from '../../domain/timingLine';
 import { writeVbo } from '../../telemetry/vbo/writeVbo';
 import { getRow } from '../database/rows';
 import type { Reader } from '../database/schema';

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { min, sum } from 'simple-statistics';
 import { utcDateOf } from '../../domain/calendar';
-import { isStartMadeUp } from '../../domain/madeUpStart';
+import { isStartMadeUp } from '../../domain/importing/madeUpStart';
 import type { Consumable, Session } from '../../domain/rows';
 import type { Driving, Run } from '../../domain/wear/driving';
 import { measurementOf } from '../../domain/wear/partTimes';

@@ -1,8 +1,8 @@
+import { movedToDate } from '../../domain/importing/trackDate';
 import { createCheckpoint, type Checkpoint } from '../../domain/longJob';
 import type { Session } from '../../domain/rows';
 import type { SessionSummary } from '../../domain/summaries';
 import { durationMsOf } from '../../domain/traces/trace';
-import { movedToDate } from '../../domain/trackDate';
 import { getRow } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { loadEvent } from '../logbook/events';

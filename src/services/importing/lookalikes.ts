@@ -1,8 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
-import { timedLapsOf, type CutLap } from '../../domain/laps/lap';
-import type { Checkpoint } from '../../domain/longJob';
-import type { Session } from '../../domain/rows';
 import {
   AGREEING_SHARE,
   agreementOf,
@@ -11,7 +8,10 @@ import {
   isBeyondChance,
   showsOneRun,
   type LapAgreement,
-} from '../../domain/sameRun';
+} from '../../domain/importing/sameRun';
+import { timedLapsOf, type CutLap } from '../../domain/laps/lap';
+import type { Checkpoint } from '../../domain/longJob';
+import type { Session } from '../../domain/rows';
 import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';

@@ -1,15 +1,15 @@
 import type { Device } from '../../device/Device';
 import type { PickedFile } from '../../device/files';
 import { calendarDateOf } from '../../domain/calendar';
+import { dateAtTrack } from '../../domain/importing/trackDate';
 import { cutLaps } from '../../domain/laps/cutLaps';
 import { timedLapsOf } from '../../domain/laps/lap';
 import { fitOf, givesLaps, type LayoutGeometry } from '../../domain/laps/layoutFit';
 import type { LineSetting } from '../../domain/laps/linePlan';
 import { suggestLineInSteps } from '../../domain/laps/suggestLine';
+import { lineColumns, lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { createCheckpoint, type Checkpoint, type JobOptions } from '../../domain/longJob';
 import type { EventSummary } from '../../domain/summaries';
-import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
-import { dateAtTrack } from '../../domain/trackDate';
 import type { Recording } from '../../telemetry/recording';
 import type { Reader } from '../database/schema';
 import { listCars, type GarageCar } from '../logbook/cars';

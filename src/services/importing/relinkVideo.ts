@@ -1,7 +1,7 @@
 import type { Device } from '../../device/Device';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
+import { haveSamePath } from '../../domain/importing/sameRun';
 import type { JobOptions } from '../../domain/longJob';
-import { haveSamePath } from '../../domain/sameRun';
 import type { Recording } from '../../telemetry/recording';
 import type { Database } from '../database/database';
 import type { Reader } from '../database/schema';

@@ -1,8 +1,8 @@
 import type { Videos } from '../../device/files';
+import { madeUpStartMs } from '../../domain/importing/madeUpStart';
+import type { Counted } from '../../domain/importing/sameRun';
 import { planLine, type LineChoice } from '../../domain/laps/linePlan';
 import type { JobOptions } from '../../domain/longJob';
-import { madeUpStartMs } from '../../domain/madeUpStart';
-import type { Counted } from '../../domain/sameRun';
 import type { Transaction } from '../database/database';
 import { getRow } from '../database/rows';
 import { findLastSession } from '../logbook/events';

@@ -1,6 +1,6 @@
 import { fitOf, isElsewhere, type LayoutFit } from '../../domain/laps/layoutFit';
+import { lineOf } from '../../domain/laps/timingLine';
 import type { Checkpoint } from '../../domain/longJob';
-import { lineOf } from '../../domain/timingLine';
 import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
 import { getRow } from '../database/rows';

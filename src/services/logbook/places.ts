@@ -1,6 +1,6 @@
+import { lineColumns, type TimingLine } from '../../domain/laps/timingLine';
 import { isSameName } from '../../domain/names';
 import type { Layout } from '../../domain/rows';
-import { lineColumns, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
 import { editRow, getRow, saveRows } from '../database/rows';
 import type { Reader } from '../database/schema';

@@ -1,5 +1,5 @@
 import { carName } from '../../domain/names';
-import type { DrivenEvent } from '../../domain/progressFilters';
+import type { DrivenEvent } from '../../domain/progress/progressFilters';
 import type { LayoutSummary, TrackSummary } from '../../domain/summaries';
 import type { Reader } from '../database/schema';
 import { listTracks } from '../logbook/tracks';

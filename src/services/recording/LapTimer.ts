@@ -4,7 +4,7 @@ import { cutLaps } from '../../domain/laps/cutLaps';
 import { endMsOf, fastestOf, type CutLap } from '../../domain/laps/lap';
 import { passesNearLine } from '../../domain/laps/passes';
 import { suggestLine } from '../../domain/laps/suggestLine';
-import type { TimingLine } from '../../domain/timingLine';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import { STOPPED_MPS } from '../../domain/traces/survey';
 import { durationMsOf } from '../../domain/traces/trace';
 import { FixLog } from './FixLog';

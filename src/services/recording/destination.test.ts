@@ -10,7 +10,7 @@ import {
 import { deliver, liveOn, phoneFixes, stopAndListLaps } from '../../../test/recording';
 import { offlinePhone, type TestPhone } from '../../../test/testPhone';
 import type { GeoPoint } from '../../domain/geo';
-import { lineColumns } from '../../domain/timingLine';
+import { lineColumns } from '../../domain/laps/timingLine';
 import type { Database } from '../database/database';
 import { editRow } from '../database/rows';
 import { listPlaces } from '../logbook/places';

@@ -1,7 +1,7 @@
 import { min } from 'simple-statistics';
 import { distanceM, type GeoPoint } from '../../domain/geo';
+import { AT_TRACK_M, centreOf, lineOf } from '../../domain/laps/timingLine';
 import type { TrackEvent } from '../../domain/rows';
-import { AT_TRACK_M, centreOf, lineOf } from '../../domain/timingLine';
 import type { Reader } from '../database/schema';
 import { listCars, type GarageCar } from '../logbook/cars';
 import { listPlaces, type Place } from '../logbook/places';

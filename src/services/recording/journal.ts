@@ -1,5 +1,5 @@
 import type { GpsFix } from '../../device/recording';
-import type { TimingLine } from '../../domain/timingLine';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import { inBatches } from '../database/batches';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
 import type { Reader } from '../database/schema';

@@ -1,6 +1,6 @@
 import { calendarDateOf } from '../../domain/calendar';
+import { lineColumns, lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { placeName } from '../../domain/names';
-import { lineColumns, lineOf, type TimingLine } from '../../domain/timingLine';
 import type { Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
 import { amendRow, deletionTime, editRow, findRow, getRow, saveRows } from '../database/rows';

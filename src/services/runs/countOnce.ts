@@ -1,6 +1,6 @@
 import { groupBy } from '../../domain/groupBy';
+import { AGREEING_SHARE, intervalOf, overlaps, showsOneRun } from '../../domain/importing/sameRun';
 import type { Session } from '../../domain/rows';
-import { AGREEING_SHARE, intervalOf, overlaps, showsOneRun } from '../../domain/sameRun';
 import { inBatches } from '../database/batches';
 import type { Transaction } from '../database/database';
 import type { Reader } from '../database/schema';

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { isStartMadeUp } from '../../domain/importing/madeUpStart';
+import { AGREEING_SHARE, agreementOf, intervalOf, overlaps } from '../../domain/importing/sameRun';
 import { timedLapsOf } from '../../domain/laps/lap';
-import { isStartMadeUp } from '../../domain/madeUpStart';
 import type { Session } from '../../domain/rows';
-import { AGREEING_SHARE, agreementOf, intervalOf, overlaps } from '../../domain/sameRun';
 import type { Interval } from '../../domain/traces/survey';
 import type { Transaction } from '../database/database';
 import { amendRow, getRow } from '../database/rows';

@@ -12,7 +12,7 @@ import { deliver, phoneFixes } from '../../../test/recording';
 import { phoneOn, reconnect, setSignal, sync } from '../../../test/syncedPhones';
 import type { TestPhone } from '../../../test/testPhone';
 import { createTestApp } from '../../../test/testServer';
-import { lineOf } from '../../domain/timingLine';
+import { lineOf } from '../../domain/laps/timingLine';
 import { editRow, getRow } from '../database/rows';
 import { deleteSession } from '../logbook/deleting';
 import { editDriver, loadDriver } from '../logbook/driver';

@@ -1,5 +1,5 @@
+import { lineOf } from '../../domain/laps/timingLine';
 import type { Session } from '../../domain/rows';
-import { lineOf } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
 import { editRow, getRow, saveRows, type Draft } from '../database/rows';
 import { loadEvent } from '../logbook/events';

@@ -1,7 +1,7 @@
 import { cutLaps } from '../../domain/laps/cutLaps';
 import { timedLapsOf } from '../../domain/laps/lap';
+import { lineColumns, type TimingLine } from '../../domain/laps/timingLine';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
-import { lineColumns, type TimingLine } from '../../domain/timingLine';
 import type { Transaction } from '../database/database';
 import { editRow, getRow } from '../database/rows';
 import { timeSession } from '../logbook/sessions';

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import type { Trace } from '../../domain/traces/trace';
 import type { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import { pathPerSpeed } from '../logs/speedUnits';

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { chooseSeparator, type Separator } from '../../domain/text/chooseSeparator';
 import { splitLines } from '../logs/readText';
 import { numberReaderFor, splitCells, type NumberReader } from './cells';

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { clockOf, risingSteps, type Clock } from './clocks';
 import type { Column } from './columns';
 import { preambleValues, type CsvTable } from './csvTable';

@@ -1,7 +1,7 @@
 import type { ByteSource } from '../../domain/byteSource';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import type { Checkpoint } from '../../domain/longJob';
 import { parseDecimal } from '../../domain/text/parseDecimal';
-import type { TimingLine } from '../../domain/timingLine';
 import { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import { buildOrRefuse, loggerRecording } from '../logs/loggerRecording';
 import { readRows } from '../logs/readText';

@@ -1,5 +1,5 @@
 import { median } from 'simple-statistics';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import type { Clip } from './clip';
 import type { GpsBatch } from './payload';
 

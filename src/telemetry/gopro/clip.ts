@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { LIMITS } from '../../domain/limits';
 import type { Checkpoint } from '../../domain/longJob';
 import { nullIfDamaged } from '../mp4/fields';

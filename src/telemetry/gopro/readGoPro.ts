@@ -1,5 +1,5 @@
 import { sum } from 'simple-statistics';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { stageOf, type Checkpoint } from '../../domain/longJob';
 import type { Video } from '../mp4/movie';
 import { READING_SHARE } from '../mp4/readSamples';

@@ -1,8 +1,8 @@
 import { SaxesParser } from 'saxes';
 import type { ByteSource } from '../../domain/byteSource';
 import type { GeoPoint } from '../../domain/geo';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import type { Checkpoint } from '../../domain/longJob';
-import type { TimingLine } from '../../domain/timingLine';
 import { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import { buildOrRefuse, loggerRecording } from '../logs/loggerRecording';
 import { readChunks } from '../logs/readText';

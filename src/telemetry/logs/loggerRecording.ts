@@ -1,5 +1,5 @@
-import { ImportRefusal } from '../../domain/importRefusal';
-import type { TimingLine } from '../../domain/timingLine';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import { rateHzOf } from '../../domain/traces/measures';
 import { durationMsOf } from '../../domain/traces/trace';
 import type { BuiltTrace, TraceBuilder } from '../../domain/traces/TraceBuilder';

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../domain/byteSource';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { LIMITS } from '../../domain/limits';
 import type { Checkpoint } from '../../domain/longJob';
 import { viewOf } from './fields';

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { findBox, requireBox } from './boxes';
 import { partOf, uint64At } from './fields';
 

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { findBox, requireBox } from '../mp4/boxes';
 import { bytesOf, nullIfDamaged, partOf, textOf } from '../mp4/fields';
 import { parseSchedule, type Schedule, type Slot } from './aliveDriveSchedule';

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { durationMsOf } from '../../domain/traces/trace';
 import type { TraceBuilder } from '../../domain/traces/TraceBuilder';
 import type { Movie } from '../mp4/movie';

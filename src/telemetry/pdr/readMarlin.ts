@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../domain/byteSource';
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { LIMITS } from '../../domain/limits';
 import { stageOf, type Checkpoint } from '../../domain/longJob';
 import { TraceBuilder } from '../../domain/traces/TraceBuilder';

@@ -1,6 +1,6 @@
 import { distanceM, planeAround, type GeoPoint } from '../../domain/geo';
 import { beamAlong, lineAlong, type Beam } from '../../domain/laps/beam';
-import type { TimingLine } from '../../domain/timingLine';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import { nearestFixMs, positionAt } from '../../domain/traces/measures';
 import { STOPPED_MPS } from '../../domain/traces/survey';
 import type { Trace } from '../../domain/traces/trace';

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../../domain/importRefusal';
+import { ImportRefusal } from '../../domain/importing/importRefusal';
 import { splitLines } from '../logs/readText';
 import { MPS_PER, statedMpsPerUnit } from '../logs/speedUnits';
 

@@ -3,7 +3,7 @@ import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
 import { driveLaps, loopPlane, startFinish } from '../../../test/driving';
 import { importText, lapTimesMs } from '../../../test/loggerFiles';
-import { centreOf, type TimingLine } from '../../domain/timingLine';
+import { centreOf, type TimingLine } from '../../domain/laps/timingLine';
 import { writeVbo, type VboSession } from './writeVbo';
 
 const [circuit] = CIRCUITS;

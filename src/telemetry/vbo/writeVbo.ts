@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE_LAT, metresPerDegreeLon } from '../../domain/geo';
 import { squareLine } from '../../domain/laps/squareLine';
-import type { TimingLine } from '../../domain/timingLine';
+import type { TimingLine } from '../../domain/laps/timingLine';
 import type { Trace } from '../../domain/traces/trace';
 import { MPS_PER } from '../logs/speedUnits';
 import { gatePoints, VBOX_MINUTES } from './vboGate';

@@ -1,4 +1,4 @@
-import type { RefusalKind, RefusalReason } from '../../../domain/importRefusal';
+import type { RefusalKind, RefusalReason } from '../../../domain/importing/importRefusal';
 
 const refusals: Record<RefusalKind, string> = {
   unsupported: 'Unsupported file',

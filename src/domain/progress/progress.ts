@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { min } from 'simple-statistics';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import {
   BEST_COUNT,
   bestAverageMs,

@@ -1,5 +1,5 @@
-import type { GeoPoint } from './geo';
-import type { Layout } from './rows';
+import type { GeoPoint } from '../geo';
+import type { Layout } from '../rows';
 
 /** No paddock is further than this from its start/finish line. */
 export const AT_TRACK_M = 3000;

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import type { Conditions } from '../rows';
 import {
   filterChoicesOf,
   filteredProgressOf,
@@ -6,7 +7,6 @@ import {
   type DrivenEvent,
   type ProgressFilters,
 } from './progressFilters';
-import type { Conditions } from './rows';
 
 function laps(conditions: Conditions | null, ...lapSeconds: number[]) {
   return { conditions, lapTimesMs: lapSeconds.map((seconds) => seconds * 1000) };

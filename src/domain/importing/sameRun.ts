@@ -1,9 +1,9 @@
-import { distanceM } from './geo';
-import type { Lap, Session } from './rows';
-import { evenSteps } from './traces/columns';
-import { positionAt } from './traces/measures';
-import type { Interval } from './traces/survey';
-import { durationMsOf, type Trace } from './traces/trace';
+import { distanceM } from '../geo';
+import type { Lap, Session } from '../rows';
+import { evenSteps } from '../traces/columns';
+import { positionAt } from '../traces/measures';
+import type { Interval } from '../traces/survey';
+import { durationMsOf, type Trace } from '../traces/trace';
 
 // Three signs that two timings are of one run: their clocks, their lap times and their paths.
 

@@ -1,5 +1,5 @@
-import { calendarDateOf, middayOf } from './calendar';
-import type { Session } from './rows';
+import { calendarDateOf, middayOf } from '../calendar';
+import type { Session } from '../rows';
 
 type Timespan = Pick<Session, 'startedAt' | 'durationMs'>;
 

@@ -1,5 +1,5 @@
 import { extent } from 'simple-statistics';
-import { formatToTenths } from './lapTime';
+import { formatToTenths } from '../laps/lapTime';
 import { type EventLaps, type EventProgress, type Progress, seasonOf } from './progress';
 import { timeTicksMs } from './timeAxis';
 

@@ -1,5 +1,5 @@
 import { sum } from 'simple-statistics';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { type EventLaps, type Progress, progressOf } from './progress';
 
 /** All that the public page may know of an event. */

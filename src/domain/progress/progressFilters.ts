@@ -1,5 +1,5 @@
+import { CONDITIONS, type Conditions } from '../rows';
 import { allLapTimesMs, type EventLaps, type Progress, progressOf, seasonOf } from './progress';
-import { CONDITIONS, type Conditions } from './rows';
 
 /** An event at one layout, with the counted laps of each of its sessions. */
 export interface DrivenEvent {

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { calendarDateOf, utcDateOf } from './calendar';
-import type { Trace } from './traces/trace';
+import { calendarDateOf, utcDateOf } from '../calendar';
+import type { Trace } from '../traces/trace';
 
 const DEGREES_AN_HOUR = 15;
 

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import { buildApp } from '../server/app';
 import { DatabaseUnreachable, openPostgresStore } from '../server/store/postgres';
-import { fakeGoogle } from '../test/fakeGoogle';
+import { fakeGoogle } from '../test/server/fakeGoogle';
 
 interface DevServerOptions {
   databaseUrl: string;

@@ -3,8 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { startFinish } from '../test/driving';
-import { LAP_TIMES_MS, vboFile } from '../test/loggerFiles';
+import { startFinish } from '../test/laps/driving';
+import { LAP_TIMES_MS, vboFile } from '../test/telemetry/loggerFiles';
 
 const LINE = `--line=${startFinish.ends.flatMap(({ lat, lon }) => [lat, lon])}`;
 

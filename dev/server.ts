@@ -1,5 +1,5 @@
 import { closeOnSignals } from '../server/shutdown';
-import { DATABASE_URL } from '../test/postgres';
+import { DATABASE_URL } from '../test/server/postgres';
 import { startDevServer } from './devServer';
 import { PORTS } from './ports';
 

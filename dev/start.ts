@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { parseArgs, parseEnv } from 'node:util';
 import { concurrently } from 'concurrently';
-import { DATABASE_URL } from '../test/postgres';
+import { DATABASE_URL } from '../test/server/postgres';
 import { startDevServer } from './devServer';
 import { PORTS } from './ports';
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { startDevServer } from '../dev/devServer';
-import { createThrowAwayDatabase } from '../test/postgres';
+import { createThrowAwayDatabase } from '../test/server/postgres';
 
 const PREVIEW_FOLDER = join(__dirname, '../dev/preview');
 

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { added, pushOf } from '../test/changes';
-import { serverOnPostgres } from '../test/eachStore';
-import { query } from '../test/postgres';
-import { createTestApp, signInTo } from '../test/testServer';
+import { added, pushOf } from '../test/server/changes';
+import { serverOnPostgres } from '../test/server/eachStore';
+import { query } from '../test/server/postgres';
+import { createTestApp, signInTo } from '../test/server/testServer';
 import { openPostgresStore } from './store/postgres';
 
 const server = serverOnPostgres();

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTestApp, signInTo } from '../test/testServer';
+import { createTestApp, signInTo } from '../test/server/testServer';
 
 const requestsPerMinute = { perDriver: 2, perAddress: 2 };
 const [PADDOCK, HOME] = ['192.0.2.1', '192.0.2.2'];

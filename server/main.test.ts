@@ -1,10 +1,10 @@
 import { Client } from 'pg';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { type RowChange, trackDay } from '../test/changes';
-import { serverOnPostgres } from '../test/eachStore';
-import { query } from '../test/postgres';
-import { type ServerProcess, startServerProcess } from '../test/serverProcess';
-import { signInTo } from '../test/testServer';
+import { type RowChange, trackDay } from '../test/server/changes';
+import { serverOnPostgres } from '../test/server/eachStore';
+import { query } from '../test/server/postgres';
+import { type ServerProcess, startServerProcess } from '../test/server/serverProcess';
+import { signInTo } from '../test/server/testServer';
 
 const PATIENTLY = { timeout: 30_000 };
 const server = serverOnPostgres();

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { RELEASE_SETTINGS } from '../test/serverProcess';
+import { RELEASE_SETTINGS } from '../test/server/serverProcess';
 import { readSettings } from './settings';
 
 const required = { ...RELEASE_SETTINGS, DATABASE_URL: 'postgres://localhost/stintbook' };

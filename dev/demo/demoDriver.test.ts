@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
-import type { Reader } from '../../src/services/database/schema';
 import { editRow, getRow } from '../../src/services/database/rows';
+import type { Reader } from '../../src/services/database/schema';
 import { listDueParts } from '../../src/services/garage/parts';
 import { deleteEvent } from '../../src/services/logbook/deleting';
 import { listNewestEvents, loadEvent } from '../../src/services/logbook/events';
@@ -14,9 +14,9 @@ import {
   signInAs,
   sync,
   trackNamesOn,
-} from '../../test/syncedPhones';
-import type { TestPhone } from '../../test/testPhone';
-import { createTestApp } from '../../test/testServer';
+} from '../../test/phone/syncedPhones';
+import type { TestPhone } from '../../test/phone/testPhone';
+import { createTestApp } from '../../test/server/testServer';
 import { watchForDemoDriver } from './demoDriver';
 import { fillLogbook } from './fillLogbook';
 import { demoId } from './ids';

@@ -8,7 +8,7 @@ import { loadTrace } from '../../src/services/logbook/traces';
 import { loadTrackProgress } from '../../src/services/progress/trackProgress';
 import { listSheetEvents } from '../../src/services/setups/sheets';
 import { newestItemId } from '../../src/services/sync/queue';
-import { emptyLogbook } from '../../test/logbook';
+import { emptyLogbook } from '../../test/logbook/logbook';
 import { firstYearOf } from './diary';
 import { fillLogbook } from './fillLogbook';
 import { demoId, GR86, MX5 } from './ids';

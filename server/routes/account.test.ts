@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { added, deleted, edited, trackDay } from '../../test/changes';
-import { describeOnEachStore } from '../../test/eachStore';
-import { signInTo } from '../../test/testServer';
+import { added, deleted, edited, trackDay } from '../../test/server/changes';
+import { describeOnEachStore } from '../../test/server/eachStore';
+import { signInTo } from '../../test/server/testServer';
 import { SignedOut } from '../refusals';
 
 const day = trackDay();

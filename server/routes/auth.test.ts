@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { afterEach, expect, it, vi } from 'vitest';
-import { added } from '../../test/changes';
-import { describeOnEachStore } from '../../test/eachStore';
-import { createTestApp, signInTo } from '../../test/testServer';
+import { added } from '../../test/server/changes';
+import { describeOnEachStore } from '../../test/server/eachStore';
+import { createTestApp, signInTo } from '../../test/server/testServer';
 
 function waitDays(days: number) {
   vi.setSystemTime(addDays(new Date(), days));

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { LEGAL_DOCUMENTS } from '../../src/domain/legal';
-import { added, deleted, edited, trackDay } from '../../test/changes';
-import { describeOnEachStore } from '../../test/eachStore';
-import { createTestApp, signInTo, type TestDriver } from '../../test/testServer';
+import { added, deleted, edited, trackDay } from '../../test/server/changes';
+import { describeOnEachStore } from '../../test/server/eachStore';
+import { createTestApp, signInTo, type TestDriver } from '../../test/server/testServer';
 
 describeOnEachStore('the public page', (server) => {
   const day = trackDay({ trackName: 'Heron Park', lapSeconds: [101.5, 100.25] });

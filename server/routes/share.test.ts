@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { describeOnEachStore } from '../../test/eachStore';
-import { signInTo, type TestDriver } from '../../test/testServer';
+import { describeOnEachStore } from '../../test/server/eachStore';
+import { signInTo, type TestDriver } from '../../test/server/testServer';
 
 function choose(driver: TestDriver, slug: string) {
   return driver.request('PUT', '/share/slug', { slug, isPublic: false });

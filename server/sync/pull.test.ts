@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { TABLE_NAMES } from '../../src/domain/rows';
-import { added, deleted, edited, trackDay } from '../../test/changes';
-import { describeOnEachStore } from '../../test/eachStore';
-import { signInTo } from '../../test/testServer';
+import { added, deleted, edited, trackDay } from '../../test/server/changes';
+import { describeOnEachStore } from '../../test/server/eachStore';
+import { signInTo } from '../../test/server/testServer';
 import { PAGE_ROWS } from './pull';
 
 describeOnEachStore('a pull', (server) => {

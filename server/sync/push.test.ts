@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/domain/limits';
-import { added, deleted, edited, pushOf } from '../../test/changes';
-import { describeOnEachStore } from '../../test/eachStore';
-import { signInTo } from '../../test/testServer';
+import { added, deleted, edited, pushOf } from '../../test/server/changes';
+import { describeOnEachStore } from '../../test/server/eachStore';
+import { signInTo } from '../../test/server/testServer';
 
 const track = added('tracks');
 const renamed = edited(track, { name: 'Heron Ring' });

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { offlinePhone } from '../../test/testPhone';
+import { offlinePhone } from '../../test/phone/testPhone';
 import { ServicesContext } from '../contexts/ServicesContext';
 import { CancelledError } from '../domain/longJob';
 import { useLongJob } from './useLongJob';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTestDevice } from '../../test/testDevice';
+import { createTestDevice } from '../../test/phone/testDevice';
 import { createPreferences } from './preferences';
 
 it('remembers a choice across a restart', async () => {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { fileOf } from '../../test/byteSources';
-import { CSV_FILES } from '../../test/csvFiles';
-import { gpxFile, nmeaFile, vboFile } from '../../test/loggerFiles';
-import { isSound } from '../../test/soundRecording';
+import { fileOf } from '../../test/telemetry/byteSources';
+import { CSV_FILES } from '../../test/telemetry/csvFiles';
+import { gpxFile, nmeaFile, vboFile } from '../../test/telemetry/loggerFiles';
+import { isSound } from '../../test/telemetry/soundRecording';
 import { ImportRefusal } from '../domain/importing/importRefusal';
 import { readRecording } from './readRecording';
 

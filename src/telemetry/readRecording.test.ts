@@ -1,8 +1,8 @@
 import { gzipSync, strToU8, zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
-import { fileOf } from '../../test/byteSources';
-import { CSV_FILES } from '../../test/csvFiles';
-import { gpxFile, nmeaFile, vboFile } from '../../test/loggerFiles';
+import { fileOf } from '../../test/telemetry/byteSources';
+import { CSV_FILES } from '../../test/telemetry/csvFiles';
+import { gpxFile, nmeaFile, vboFile } from '../../test/telemetry/loggerFiles';
 import { LIMITS } from '../domain/limits';
 import { CancelledError } from '../domain/longJob';
 import { readRecording } from './readRecording';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { driveLaps, fixesOf, traceOf } from '../../test/driving';
-import { isSound } from '../../test/soundRecording';
+import { driveLaps, fixesOf, traceOf } from '../../test/laps/driving';
+import { isSound } from '../../test/telemetry/soundRecording';
 import { aliveDriveVideo } from '../../test/video/aliveDrive';
 import { int32, int8, strictFile, text } from '../../test/video/bytes';
 import { goProVideo } from '../../test/video/goPro';

@@ -3,8 +3,8 @@ import { createAccount } from '../../src/services/account/account';
 import { createServer } from '../../src/services/account/server';
 import { createDatabases } from '../../src/services/database/databases';
 import { createSync } from '../../src/services/sync/sync';
-import { idle, type SyncingPhone } from '../syncedPhones';
-import { deviceWithSqlGate, type TestDevice } from '../testDevice';
+import { idle, type SyncingPhone } from '../phone/syncedPhones';
+import { deviceWithSqlGate, type TestDevice } from '../phone/testDevice';
 import { LOGIN } from './network';
 
 export class Crash extends Error {}

@@ -1,8 +1,8 @@
 import type { AxiosAdapter, AxiosResponse } from 'axios';
 import type { PullReply } from '../../src/domain/wire';
-import { createMemoryStore } from '../memoryStore';
-import { deadLink, linkTo, type Request } from '../syncedPhones';
-import { createTestApp, signInTo } from '../testServer';
+import { deadLink, linkTo, type Request } from '../phone/syncedPhones';
+import { createMemoryStore } from '../server/memoryStore';
+import { createTestApp, signInTo } from '../server/testServer';
 
 /** Small, so that even these short histories are pulled in several pages. */
 const PAGE_ROWS = 12;

@@ -1,4 +1,4 @@
-import { idle, reconnect, setSignal, sync } from '../syncedPhones';
+import { idle, reconnect, setSignal, sync } from '../phone/syncedPhones';
 import { createDice, type Dice } from './dice';
 import { EDITS, stopRecording, type Edit, type Testimony } from './edits';
 import { Crash, startFragilePhone, type FragilePhone } from './fragilePhone';

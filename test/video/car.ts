@@ -1,5 +1,5 @@
 import type { Trace } from '../../src/domain/traces/trace';
-import { fixesOf } from '../driving';
+import { fixesOf } from '../laps/driving';
 import type { Mp4Options } from './mp4';
 
 export const TICKS_PER_MS = 10_000;

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { durationMsOf, type Trace } from '../../src/domain/traces/trace';
-import { fixesOf, type DrivenFix } from '../driving';
+import { fixesOf, type DrivenFix } from '../laps/driving';
 import { bytesIn, float32, int16, int32, int64, int8, join, text, zeros } from './bytes';
 import { layOutMp4, type Mp4Options } from './mp4';
 

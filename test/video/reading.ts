@@ -2,7 +2,7 @@ import { cutLaps } from '../../src/domain/laps/cutLaps';
 import { createCheckpoint } from '../../src/domain/longJob';
 import { readVideo } from '../../src/telemetry/readVideo';
 import type { Recording } from '../../src/telemetry/recording';
-import { startFinish } from '../driving';
+import { startFinish } from '../laps/driving';
 import { strictFile, type SparseFile } from './bytes';
 
 export function importVideo(...files: (Uint8Array | SparseFile)[]) {

@@ -1,9 +1,9 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { TABLE_NAMES } from '../../../src/domain/rows';
-import { added, pushOf, trackDay } from '../../../test/changes';
-import { serverOnPostgres } from '../../../test/eachStore';
-import { createThrowAwayDatabase, query } from '../../../test/postgres';
-import { signInTo } from '../../../test/testServer';
+import { added, pushOf, trackDay } from '../../../test/server/changes';
+import { serverOnPostgres } from '../../../test/server/eachStore';
+import { createThrowAwayDatabase, query } from '../../../test/server/postgres';
+import { signInTo } from '../../../test/server/testServer';
 import { DatabaseUnreachable, openPostgresStore } from '.';
 
 const server = serverOnPostgres();

@@ -1,10 +1,10 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { analysisOf } from '../../../test/analysedLaps';
-import { timedLaps } from '../../../test/circuitLaps';
-import { driveLaps, startFinish } from '../../../test/driving';
-import { dragCursor, putFingerOn } from '../../../test/scrubbing';
+import { analysisOf } from '../../../test/laps/analysedLaps';
+import { timedLaps } from '../../../test/laps/circuitLaps';
+import { driveLaps, startFinish } from '../../../test/laps/driving';
+import { dragCursor, putFingerOn } from '../../../test/screens/scrubbing';
 import { useChannels } from './channels';
 import { useCursor } from './cursor';
 import { LapGraph } from './LapGraph';

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { driveLaps, loopPlane } from '../../../test/driving';
+import { driveLaps, loopPlane } from '../../../test/laps/driving';
 import { NativeViewsContext } from '../../contexts/NativeViewsContext';
 import type { NativeMapProps } from '../../device/map';
 import type { NativeViews } from '../../device/views';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { loopPlane } from '../../../test/driving';
+import { loopPlane } from '../../../test/laps/driving';
 import {
   cameraHolding,
   cameraShowing,

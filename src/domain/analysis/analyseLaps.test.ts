@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
-import { analysisOf } from '../../../test/analysedLaps';
-import { flyingLap } from '../../../test/circuitLaps';
+import { analysisOf } from '../../../test/laps/analysedLaps';
+import { flyingLap } from '../../../test/laps/circuitLaps';
 import { distanceM } from '../geo';
 import { type LapAnalysis, sectorEndShares } from './analyseLaps';
 import { valueAt } from './cursor';

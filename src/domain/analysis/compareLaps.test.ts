@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
-import { anyTwoLaps, flyingLap, timedLaps } from '../../../test/circuitLaps';
+import { anyTwoLaps, flyingLap, timedLaps } from '../../../test/laps/circuitLaps';
 import {
   driveLoops,
   fixesOf,
@@ -12,7 +12,7 @@ import {
   withDrift,
   withoutFixes,
   withStop,
-} from '../../../test/driving';
+} from '../../../test/laps/driving';
 import { compareLaps } from './compareLaps';
 import { shareAtElapsed, valueAt } from './cursor';
 import type { TracedLap } from './tracedLap';

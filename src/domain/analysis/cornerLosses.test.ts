@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
-import { flyingLap } from '../../../test/circuitLaps';
+import { flyingLap } from '../../../test/laps/circuitLaps';
 import { compareLaps } from './compareLaps';
 import { costliestCorners } from './cornerLosses';
 import { findCorners } from './corners';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
-import { flyingLap, timedLaps } from '../../../test/circuitLaps';
+import { flyingLap, timedLaps } from '../../../test/laps/circuitLaps';
 import {
   driveLaps,
   driveRoute,
@@ -8,7 +8,7 @@ import {
   pointOnLoop,
   startFinish,
   withDrift,
-} from '../../../test/driving';
+} from '../../../test/laps/driving';
 import { endMsOf } from '../laps/lap';
 import { createLiveDelta, type LiveDelta } from './liveDelta';
 import type { TracedLap } from './tracedLap';

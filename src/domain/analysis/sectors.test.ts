@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { anyTwoLaps, flyingLap, timedLaps } from '../../../test/circuitLaps';
-import { driveLaps, startFinish } from '../../../test/driving';
+import { anyTwoLaps, flyingLap, timedLaps } from '../../../test/laps/circuitLaps';
+import { driveLaps, startFinish } from '../../../test/laps/driving';
 import { courseOf } from './course';
 import { optimalLapOf, sectorTimesMs } from './sectors';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { traceOf } from '../../../test/driving';
+import { traceOf } from '../../../test/laps/driving';
 import { dateAtTrack } from './trackDate';
 
 const at = (lat: number, lon: number) => traceOf([{ tMs: 0, lat, lon, speedMps: 0 }]);

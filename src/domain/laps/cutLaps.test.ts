@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { timedLaps } from '../../../test/circuitLaps';
+import { timedLaps } from '../../../test/laps/circuitLaps';
 import {
   driveLaps,
   driveLoops,
@@ -17,7 +17,7 @@ import {
   withDrift,
   withoutFixes,
   withStop,
-} from '../../../test/driving';
+} from '../../../test/laps/driving';
 import type { Trace } from '../traces/trace';
 import { cutLaps, type CutOptions } from './cutLaps';
 import { learnLengthM } from './judgeLaps';

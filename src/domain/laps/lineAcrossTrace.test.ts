@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { driveRoute, loopPlane, traceOf } from '../../../test/driving';
+import { driveRoute, loopPlane, traceOf } from '../../../test/laps/driving';
 import { lineAcrossTrace } from './lineAcrossTrace';
 
 const eastward = driveRoute(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { timedLaps } from '../../../test/circuitLaps';
-import { driveRoute, loopPlane, startFinish, type Waypoint } from '../../../test/driving';
+import { timedLaps } from '../../../test/laps/circuitLaps';
+import { driveRoute, loopPlane, startFinish, type Waypoint } from '../../../test/laps/driving';
 import type { TimingLine } from './timingLine';
 
 /** 4,020 m. Half way round, a diagonal crosses the main straight just after the line. */

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { driveLoops, fixesOf, pointOnLoop, startFinish, withDrift } from '../../../test/driving';
+import {
+  driveLoops,
+  fixesOf,
+  pointOnLoop,
+  startFinish,
+  withDrift,
+} from '../../../test/laps/driving';
 import type { Trace } from '../traces/trace';
 import { passesNearLine } from './passes';
 import type { TimingLine } from './timingLine';

@@ -2,8 +2,14 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { timedLaps } from '../../../test/circuitLaps';
-import { driveLoops, driveRoute, pointOnLoop, startFinish, traceOf } from '../../../test/driving';
+import { timedLaps } from '../../../test/laps/circuitLaps';
+import {
+  driveLoops,
+  driveRoute,
+  pointOnLoop,
+  startFinish,
+  traceOf,
+} from '../../../test/laps/driving';
 import { distanceM } from '../geo';
 import { suggestLine } from './suggestLine';
 import { centreOf } from './timingLine';

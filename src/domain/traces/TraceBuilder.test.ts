@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { loopPlane } from '../../../test/driving';
+import { loopPlane } from '../../../test/laps/driving';
 import { LIMITS } from '../limits';
 import { TraceBuilder, type RawFix } from './TraceBuilder';
 

@@ -6,7 +6,7 @@ import {
   traceOf,
   withDrift,
   withoutFixes,
-} from '../../../test/driving';
+} from '../../../test/laps/driving';
 import { planeAround } from '../geo';
 import { gForcesOf } from './gForces';
 

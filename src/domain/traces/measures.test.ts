@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLoops, fixesOf, loopPlane, traceOf, withoutFixes } from '../../../test/driving';
+import { driveLoops, fixesOf, loopPlane, traceOf, withoutFixes } from '../../../test/laps/driving';
 import { distanceToTraceM, rateHzOf } from './measures';
 
 describe("a trace's rate", () => {

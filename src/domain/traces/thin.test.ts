@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { driveLoops, withoutFixes } from '../../../test/driving';
+import { driveLoops, withoutFixes } from '../../../test/laps/driving';
 import { surveyOf } from './survey';
 import { peakIndexes, thinTrace } from './thin';
 

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { sum } from 'simple-statistics';
 import { expect, it } from 'vitest';
-import { drivingOf, fluid, pads } from '../../../test/garage';
+import { drivingOf, fluid, pads } from '../../../test/logbook/garage';
 import { calendarDateOf } from '../calendar';
 import { momentAt, type Run } from './driving';
 import { wearOf } from './wear';

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
-import { drivingOf, fluid, pads } from '../../../test/garage';
+import { drivingOf, fluid, pads } from '../../../test/logbook/garage';
 import { wearOf } from './wear';
 
 const hoursOn = (date: string, hours: number) => ({ date, drivenMs: hours * millisecondsInHour });

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { startFinish } from '../../../test/driving';
-import { phoneWithCar, TODAY, WORN_PADS } from '../../../test/garage';
-import { fillIn, tap } from '../../../test/gestures';
-import { givenLayout } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
+import { startFinish } from '../../../test/laps/driving';
+import { phoneWithCar, TODAY, WORN_PADS } from '../../../test/logbook/garage';
+import { givenLayout } from '../../../test/logbook/logbook';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import { lineColumns } from '../../domain/laps/timingLine';
 import { editRow, getRow } from '../../services/database/rows';
 import { measurePart } from '../../services/garage/partChanges';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import licences from '../../../assets/licences.json';
 import { dependencies } from '../../../package.json';
-import { tap } from '../../../test/gestures';
-import { openApp } from '../../../test/openApp';
-import { startPhone } from '../../../test/testPhone';
+import { startPhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 it('shows the privacy policy to someone who has not signed in', async () => {
   await openApp(await startPhone(), '/about');

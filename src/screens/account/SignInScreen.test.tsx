@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { tap } from '../../../test/gestures';
-import { openApp } from '../../../test/openApp';
-import { answering, phoneOn, setSignal, sync } from '../../../test/syncedPhones';
-import { startPhone } from '../../../test/testPhone';
-import { createTestApp } from '../../../test/testServer';
+import { answering, phoneOn, setSignal, sync } from '../../../test/phone/syncedPhones';
+import { startPhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
+import { createTestApp } from '../../../test/server/testServer';
 
 it('leads to the tabs after signing in', async () => {
   await openApp(await startPhone());

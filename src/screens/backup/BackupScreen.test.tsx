@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { archiveOf } from '../../../test/archives';
-import { fileOf } from '../../../test/byteSources';
-import { driveLaps } from '../../../test/driving';
-import { tap } from '../../../test/gestures';
-import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone } from '../../../test/testPhone';
+import { driveLaps } from '../../../test/laps/driving';
+import { archiveOf } from '../../../test/logbook/archives';
+import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { countContents } from '../../services/backup/contents';
 
 async function archiveOfOldPhone() {

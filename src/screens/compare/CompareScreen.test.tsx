@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { driveLaps, LOOP_LENGTH_M } from '../../../test/driving';
-import { tap } from '../../../test/gestures';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
-import { givenVideo, watchVideoPlayers } from '../../../test/onboardVideo';
-import { openApp } from '../../../test/openApp';
-import { dragCursor } from '../../../test/scrubbing';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { driveLaps, LOOP_LENGTH_M } from '../../../test/laps/driving';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { givenVideo, watchVideoPlayers } from '../../../test/screens/onboardVideo';
+import { openApp } from '../../../test/screens/openApp';
+import { dragCursor } from '../../../test/screens/scrubbing';
 import type { Trace } from '../../domain/traces/trace';
 import { listLaps } from '../../services/logbook/laps';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { NEW_PADS, phoneWithCar, WORN_PADS } from '../../../test/garage';
-import { fillIn, tap } from '../../../test/gestures';
-import { openApp } from '../../../test/openApp';
+import { NEW_PADS, phoneWithCar, WORN_PADS } from '../../../test/logbook/garage';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 async function addPartAfterFourHours() {
   const { phone, car } = await phoneWithCar();

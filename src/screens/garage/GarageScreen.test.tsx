@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { phoneWithCar, WORN_PADS } from '../../../test/garage';
-import { fillIn, tap } from '../../../test/gestures';
-import { givenCar } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone } from '../../../test/testPhone';
+import { phoneWithCar, WORN_PADS } from '../../../test/logbook/garage';
+import { givenCar } from '../../../test/logbook/logbook';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 it('adds a car with a mod', async () => {
   await openApp(await offlinePhone(), '/edit/car');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { tap } from '../../../test/gestures';
-import { givenLayout } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { sheetFile } from '../../../test/sheets';
-import { offlinePhone } from '../../../test/testPhone';
+import { givenLayout } from '../../../test/logbook/logbook';
+import { sheetFile } from '../../../test/logbook/sheets';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 const HEADINGS = 'Date,Track,Lap time';
 

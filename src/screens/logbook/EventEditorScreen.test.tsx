@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { givenCar, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone } from '../../../test/testPhone';
-import { fillIn, tap } from '../../../test/gestures';
+import { givenCar, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 it('leads to the event once it is saved, with the default car', async () => {
   const phone = await offlinePhone();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { tap } from '../../../test/gestures';
-import { givenEvent, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone } from '../../../test/testPhone';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 it('check 1: a new driver sees the empty state', async () => {
   await openApp(await offlinePhone());

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { fillIn, tap } from '../../../test/gestures';
-import { givenLayout } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone } from '../../../test/testPhone';
+import { givenLayout } from '../../../test/logbook/logbook';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import { listPlaces } from '../../services/logbook/places';
 
 it('sets the start/finish line from the phone’s position', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fillIn, tap } from '../../../test/gestures';
-import { givenEvent, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone } from '../../../test/testPhone';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 
 async function openNewSession() {
   const phone = await offlinePhone();

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { tap } from '../../../test/gestures';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import type { Conditions } from '../../domain/rows';
 import { getRow } from '../../services/database/rows';
 import { ensurePlace } from '../../services/logbook/places';

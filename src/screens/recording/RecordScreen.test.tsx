@@ -1,8 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { driveLaps, driveLoops } from '../../../test/driving';
-import { tap } from '../../../test/gestures';
-import { givenCar, givenEvent, givenLayout } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
+import { driveLaps, driveLoops } from '../../../test/laps/driving';
+import { givenCar, givenEvent, givenLayout } from '../../../test/logbook/logbook';
 import {
   deliver,
   isGpsRunning,
@@ -11,8 +9,10 @@ import {
   parkedAfter,
   phoneFixes,
   recordingPhone,
-} from '../../../test/recording';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+} from '../../../test/logbook/recording';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import type { GpsFix } from '../../device/recording';
 
 const fourLoops = phoneFixes(driveLoops({ loops: 4, lapSeconds: 90 }));

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { tap } from '../../../test/gestures';
-import { givenLayout, givenRunningSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { deadLink, linkTo, phoneOn } from '../../../test/syncedPhones';
-import { offlinePhone } from '../../../test/testPhone';
-import { createTestApp } from '../../../test/testServer';
+import { givenLayout, givenRunningSession } from '../../../test/logbook/logbook';
+import { deadLink, linkTo, phoneOn } from '../../../test/phone/syncedPhones';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
+import { createTestApp } from '../../../test/server/testServer';
 import { loadDriver } from '../../services/logbook/driver';
 
 it('changes the speed unit apart from the pressure unit', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { phoneWithCar, TODAY } from '../../../test/garage';
-import { tap } from '../../../test/gestures';
-import { givenEvent, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
+import { phoneWithCar, TODAY } from '../../../test/logbook/garage';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import { saveSheet } from '../../services/setups/sheets';
 
 async function compareAprilWithMay() {

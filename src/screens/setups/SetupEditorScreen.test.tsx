@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { phoneWithCar, TODAY } from '../../../test/garage';
-import { fillIn, tap } from '../../../test/gestures';
-import { openApp } from '../../../test/openApp';
+import { phoneWithCar, TODAY } from '../../../test/logbook/garage';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import type { PressureUnit } from '../../domain/units';
 import { getRow } from '../../services/database/rows';
 import { editDriver } from '../../services/logbook/driver';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { fillIn, tap } from '../../../test/gestures';
-import { givenEvent, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { phoneOn, setSignal } from '../../../test/syncedPhones';
-import { offlinePhone } from '../../../test/testPhone';
-import { createTestApp, signInTo } from '../../../test/testServer';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { phoneOn, setSignal } from '../../../test/phone/syncedPhones';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { fillIn, tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
+import { createTestApp, signInTo } from '../../../test/server/testServer';
 import { refreshShare } from '../../services/account/share';
 
 /** A phone whose driver has turned the page on from another phone. */

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { tap } from '../../../test/gestures';
-import { givenEvent } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { answering, phoneOn, sync } from '../../../test/syncedPhones';
-import { offlinePhone } from '../../../test/testPhone';
-import { createTestApp } from '../../../test/testServer';
+import { givenEvent } from '../../../test/logbook/logbook';
+import { answering, phoneOn, sync } from '../../../test/phone/syncedPhones';
+import { offlinePhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
+import { createTestApp } from '../../../test/server/testServer';
 
 async function phoneWithFailingServer() {
   const phone = await phoneOn(createTestApp());

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { driveLaps, startFinish } from '../../../test/driving';
-import { tap } from '../../../test/gestures';
-import { lineAt } from '../../../test/importing';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
-import { openApp } from '../../../test/openApp';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { driveLaps, startFinish } from '../../../test/laps/driving';
+import { lineAt } from '../../../test/logbook/importing';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { tap } from '../../../test/screens/gestures';
+import { openApp } from '../../../test/screens/openApp';
 import { lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { getRow } from '../../services/database/rows';
 import { listLaps } from '../../services/logbook/laps';

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { givenEvent, givenLayout, givenRunningSession, givenSession } from '../../../test/logbook';
+import {
+  givenEvent,
+  givenLayout,
+  givenRunningSession,
+  givenSession,
+} from '../../../test/logbook/logbook';
 import {
   answering,
   deadLink,
@@ -9,9 +14,9 @@ import {
   signInAs,
   sync,
   trackNamesOn,
-} from '../../../test/syncedPhones';
-import type { TestPhone } from '../../../test/testPhone';
-import { createTestApp } from '../../../test/testServer';
+} from '../../../test/phone/syncedPhones';
+import type { TestPhone } from '../../../test/phone/testPhone';
+import { createTestApp } from '../../../test/server/testServer';
 
 const accountOf = (phone: TestPhone) => phone.services.account.store.getState();
 

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { givenEvent, givenSession } from '../../../test/logbook';
-import { createMemoryStore } from '../../../test/memoryStore';
-import { phoneOn, setSignal } from '../../../test/syncedPhones';
-import type { TestPhone } from '../../../test/testPhone';
-import { createTestApp } from '../../../test/testServer';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { phoneOn, setSignal } from '../../../test/phone/syncedPhones';
+import type { TestPhone } from '../../../test/phone/testPhone';
+import { createMemoryStore } from '../../../test/server/memoryStore';
+import { createTestApp } from '../../../test/server/testServer';
 import { publicStatsOf } from '../../domain/progress/publicStats';
 import { deleteEvent } from '../logbook/deleting';
 import {

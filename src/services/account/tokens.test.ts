@@ -1,7 +1,13 @@
 import { expect, it } from 'vitest';
-import { newPhoneOn, phoneOn, setSignal, sync, withoutSignal } from '../../../test/syncedPhones';
-import { createTestDevice } from '../../../test/testDevice';
-import { createTestApp } from '../../../test/testServer';
+import {
+  newPhoneOn,
+  phoneOn,
+  setSignal,
+  sync,
+  withoutSignal,
+} from '../../../test/phone/syncedPhones';
+import { createTestDevice } from '../../../test/phone/testDevice';
+import { createTestApp } from '../../../test/server/testServer';
 
 async function phoneWithToken() {
   const app = createTestApp();

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { driveLaps, startFinish } from '../../../test/driving';
-import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { driveLaps, startFinish } from '../../../test/laps/driving';
+import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import type { Trace } from '../../domain/traces/trace';
 import type { Database } from '../database/database';
 import { createLapAnalyst } from './lapAnalyst';

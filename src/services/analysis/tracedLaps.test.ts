@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
-import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { driveLaps } from '../../../test/laps/driving';
+import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import type { Database } from '../database/database';
 import { listLaps, setLapValid } from '../logbook/laps';
 import { findFastestLap, findGuideLap, findTracedLaps, listTracedSessions } from './tracedLaps';

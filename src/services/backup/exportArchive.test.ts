@@ -1,16 +1,16 @@
 import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { archiveOf, lapsCsvOf, restore } from '../../../test/archives';
-import { driveLaps } from '../../../test/driving';
+import { driveLaps } from '../../../test/laps/driving';
+import { archiveOf, lapsCsvOf, restore } from '../../../test/logbook/archives';
 import {
   emptyLogbook,
   givenCar,
   givenEvent,
   givenRunningSession,
   givenSession,
-} from '../../../test/logbook';
-import { importSheet } from '../../../test/sheets';
-import { createTestDevice } from '../../../test/testDevice';
+} from '../../../test/logbook/logbook';
+import { importSheet } from '../../../test/logbook/sheets';
+import { createTestDevice } from '../../../test/phone/testDevice';
 import { CancelledError } from '../../domain/longJob';
 import { TABLE_NAMES } from '../../domain/rows';
 import { exportArchive } from './exportArchive';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { beforeAll, expect, it } from 'vitest';
-import { archiveOf, everythingIn, repacked, restore } from '../../../test/archives';
-import { fileOf } from '../../../test/byteSources';
-import { driveLaps } from '../../../test/driving';
-import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
+import { driveLaps } from '../../../test/laps/driving';
+import { archiveOf, everythingIn, repacked, restore } from '../../../test/logbook/archives';
+import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { ArchiveRefusal } from '../../domain/backup/archive';
 import type { Database } from '../database/database';
 import { openArchive } from './openArchive';

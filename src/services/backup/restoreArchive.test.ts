@@ -2,12 +2,17 @@ import { unzipSync, zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { archiveOf, everythingIn, restore } from '../../../test/archives';
-import { driveLaps } from '../../../test/driving';
-import { emptyLogbook, givenEvent, givenRunningSession, givenSession } from '../../../test/logbook';
-import { phoneOn, sync } from '../../../test/syncedPhones';
-import { createTestDevice } from '../../../test/testDevice';
-import { createTestApp } from '../../../test/testServer';
+import { driveLaps } from '../../../test/laps/driving';
+import { archiveOf, everythingIn, restore } from '../../../test/logbook/archives';
+import {
+  emptyLogbook,
+  givenEvent,
+  givenRunningSession,
+  givenSession,
+} from '../../../test/logbook/logbook';
+import { phoneOn, sync } from '../../../test/phone/syncedPhones';
+import { createTestDevice } from '../../../test/phone/testDevice';
+import { createTestApp } from '../../../test/server/testServer';
 import { CancelledError } from '../../domain/longJob';
 import { openDatabase } from '../database/database';
 import { editRow, getRow } from '../database/rows';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { anySeasons, logbookOf } from '../../../test/anyLogbook';
-import { archiveOf, everythingIn, lapsCsvOf, restore } from '../../../test/archives';
-import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
-import { importSheet } from '../../../test/sheets';
+import { anySeasons, logbookOf } from '../../../test/logbook/anyLogbook';
+import { archiveOf, everythingIn, lapsCsvOf, restore } from '../../../test/logbook/archives';
+import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { importSheet } from '../../../test/logbook/sheets';
 import type { Database } from '../database/database';
 
 function forAnyLogbook(check: (logbook: Database) => Promise<void>) {

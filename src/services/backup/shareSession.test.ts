@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { fileOf } from '../../../test/byteSources';
-import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
-import { createTestFiles } from '../../../test/testFiles';
+import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
+import { createTestFiles } from '../../../test/phone/testFiles';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { cutLaps } from '../../domain/laps/cutLaps';
 import { CancelledError } from '../../domain/longJob';
 import { readRecording } from '../../telemetry/readRecording';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
-import { emptyLogbook, givenCar, givenEvent, givenSession } from '../../../test/logbook';
-import { createTestDevice } from '../../../test/testDevice';
+import { driveLaps } from '../../../test/laps/driving';
+import { emptyLogbook, givenCar, givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { createTestDevice } from '../../../test/phone/testDevice';
 import { storeTrace } from '../logbook/traces';
 import { createDatabases } from './databases';
 import { editRow, findRow, getRow, saveRows, storeRows } from './rows';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { memorySqliteFiles } from '../../../test/sqliteFiles';
+import { memorySqliteFiles } from '../../../test/phone/sqliteFiles';
 import { migrate } from './migrate';
 
 const FIRST = "create table notes (text); insert into notes values ('kept')";

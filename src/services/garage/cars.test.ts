@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { oneCarGarage, TODAY } from '../../../test/garage';
-import { givenCar } from '../../../test/logbook';
+import { oneCarGarage, TODAY } from '../../../test/logbook/garage';
+import { givenCar } from '../../../test/logbook/logbook';
 import { loadDriver } from '../logbook/driver';
 import { listSheetEvents } from '../setups/sheets';
 import { loadCarWithMods, loadGarage, removeCar, saveCar } from './cars';

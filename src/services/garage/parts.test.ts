@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { BRAKE_FLUID, fluid, NEW_PADS, oneCarGarage, TODAY, WORN_PADS } from '../../../test/garage';
-import { givenCar, givenEvent, givenSession } from '../../../test/logbook';
+import {
+  BRAKE_FLUID,
+  fluid,
+  NEW_PADS,
+  oneCarGarage,
+  TODAY,
+  WORN_PADS,
+} from '../../../test/logbook/garage';
+import { givenCar, givenEvent, givenSession } from '../../../test/logbook/logbook';
 import { deleteSession } from '../logbook/deleting';
 import { removeCar } from './cars';
 import { editPart, measurePart, replacePart } from './partChanges';

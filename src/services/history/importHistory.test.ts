@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { everythingIn } from '../../../test/archives';
+import { everythingIn } from '../../../test/logbook/archives';
 import {
   emptyLogbook,
   givenCar,
@@ -8,8 +8,8 @@ import {
   givenLayout,
   givenRunningSession,
   givenSession,
-} from '../../../test/logbook';
-import { importSheet } from '../../../test/sheets';
+} from '../../../test/logbook/logbook';
+import { importSheet } from '../../../test/logbook/sheets';
 import { CancelledError } from '../../domain/longJob';
 import { RecordingRunsError } from '../backup/longWrite';
 import type { Database } from '../database/database';

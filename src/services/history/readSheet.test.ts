@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { fileOf } from '../../../test/byteSources';
-import { sheetFile } from '../../../test/sheets';
+import { sheetFile } from '../../../test/logbook/sheets';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { readSheet } from './readSheet';
 
 const HEADINGS = 'Date,Track,Lap time,Notes';

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { archiveOf, restore } from '../../../test/archives';
-import { fileOf } from '../../../test/byteSources';
-import { driveLaps } from '../../../test/driving';
-import { importFiles } from '../../../test/importing';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { driveLaps } from '../../../test/laps/driving';
+import { archiveOf, restore } from '../../../test/logbook/archives';
+import { importFiles } from '../../../test/logbook/importing';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { goProChapters } from '../../../test/video/goPro';
 import type { ByteSource } from '../../domain/byteSource';
 import { deleteSession } from '../logbook/deleting';

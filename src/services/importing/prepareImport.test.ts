@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
-import { fileOf } from '../../../test/byteSources';
-import { driveLaps, loopPlane, withDrift } from '../../../test/driving';
-import { logOf, previewOf, undatedLogOf } from '../../../test/importing';
-import { givenCar, givenEvent, givenLayout } from '../../../test/logbook';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { driveLaps, loopPlane, withDrift } from '../../../test/laps/driving';
+import { logOf, previewOf, undatedLogOf } from '../../../test/logbook/importing';
+import { givenCar, givenEvent, givenLayout } from '../../../test/logbook/logbook';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { CancelledError } from '../../domain/longJob';
 import { editRow } from '../database/rows';
 import { prepareImport } from './prepareImport';

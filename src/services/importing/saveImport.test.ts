@@ -1,9 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { fileOf } from '../../../test/byteSources';
-import { driveLaps, withDrift } from '../../../test/driving';
-import { DRIVEN_AT_MS, importFiles, lineAt, logOf, undatedLogOf } from '../../../test/importing';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { driveLaps, withDrift } from '../../../test/laps/driving';
+import {
+  DRIVEN_AT_MS,
+  importFiles,
+  lineAt,
+  logOf,
+  undatedLogOf,
+} from '../../../test/logbook/importing';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
+import { fileOf } from '../../../test/telemetry/byteSources';
 import { goProVideo } from '../../../test/video/goPro';
 import { calendarDateOf } from '../../domain/calendar';
 import { intervalOf } from '../../domain/importing/sameRun';

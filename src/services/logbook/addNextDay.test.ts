@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { oneCarGarage } from '../../../test/garage';
+import { oneCarGarage } from '../../../test/logbook/garage';
 import { getRow } from '../database/rows';
 import { addNextDay } from './addNextDay';
 

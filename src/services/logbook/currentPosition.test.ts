@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { createTestDevice } from '../../../test/testDevice';
+import { createTestDevice } from '../../../test/phone/testDevice';
 import { currentPosition, LINE_ACCURACY_M } from './currentPosition';
 
 async function positionAfter(accuraciesM) {

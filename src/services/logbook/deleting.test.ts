@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { driveLoops } from '../../../test/driving';
-import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
+import { driveLoops } from '../../../test/laps/driving';
+import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook/logbook';
 import { editRow, getRow } from '../database/rows';
 import { deleteEvent, deleteSession, deleteTrack } from './deleting';
 import { listNewestEvents, loadEvent } from './events';

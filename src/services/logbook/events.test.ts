@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import { listNewestEvents } from './events';
 
 async function seasonOf(bestSecondsByDate) {

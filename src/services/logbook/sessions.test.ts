@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { driveLoops, LOOP_LENGTH_M, startFinish } from '../../../test/driving';
-import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { driveLoops, LOOP_LENGTH_M, startFinish } from '../../../test/laps/driving';
+import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import { getRow } from '../database/rows';
 import { listLaps, setLapValid } from './laps';
 import { timeSession } from './sessions';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook';
+import { emptyLogbook, givenEvent, givenSession } from '../../../test/logbook/logbook';
 import { loadEvent } from './events';
 import { listLaps, setLapValid } from './laps';
 import { addTypedSession, editTypedSession } from './typedSessions';

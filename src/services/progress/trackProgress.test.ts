@@ -5,7 +5,7 @@ import {
   givenEvent,
   givenLayout,
   givenSession,
-} from '../../../test/logbook';
+} from '../../../test/logbook/logbook';
 import type { Database } from '../database/database';
 import { deletionTime, editRow, getRow } from '../database/rows';
 import { deleteSession, deleteTrack } from '../logbook/deleting';

@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
-import { deliver, phoneFixes, recordingPhone, stopAndListLaps } from '../../../test/recording';
+import { driveLaps } from '../../../test/laps/driving';
+import {
+  deliver,
+  phoneFixes,
+  recordingPhone,
+  stopAndListLaps,
+} from '../../../test/logbook/recording';
 
 const threeLaps = phoneFixes(driveLaps([92, 90, 91]));
 const IN_LAP_TWO = 220;

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { createTestDevice } from '../../../test/testDevice';
+import { createTestDevice } from '../../../test/phone/testDevice';
 import { locales } from '../../i18n';
 import { prepareToRecord } from './access';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps, driveLoops } from '../../../test/driving';
+import { driveLaps, driveLoops } from '../../../test/laps/driving';
 import {
   deliver,
   liveOn,
@@ -8,8 +8,8 @@ import {
   phoneFixes,
   recordingPhone,
   stopAndListLaps,
-} from '../../../test/recording';
-import { createTestDevice } from '../../../test/testDevice';
+} from '../../../test/logbook/recording';
+import { createTestDevice } from '../../../test/phone/testDevice';
 
 const threeLaps = phoneFixes(driveLaps([92, 90.37, 91]));
 const TWO_HOURS = 'Over 2 hours. Time to stop?';

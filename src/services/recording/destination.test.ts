@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { driveLoops, loopPlane, startFinish } from '../../../test/driving';
+import { driveLoops, loopPlane, startFinish } from '../../../test/laps/driving';
 import {
   emptyLogbook,
   givenCar,
   givenEvent,
   givenLayout,
   givenSession,
-} from '../../../test/logbook';
-import { deliver, liveOn, phoneFixes, stopAndListLaps } from '../../../test/recording';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+} from '../../../test/logbook/logbook';
+import { deliver, liveOn, phoneFixes, stopAndListLaps } from '../../../test/logbook/recording';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
 import type { GeoPoint } from '../../domain/geo';
 import { lineColumns } from '../../domain/laps/timingLine';
 import type { Database } from '../database/database';

@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
-import { driveLaps, withoutFixes } from '../../../test/driving';
-import { givenEvent } from '../../../test/logbook';
+import { driveLaps, withoutFixes } from '../../../test/laps/driving';
+import { givenEvent } from '../../../test/logbook/logbook';
 import {
   deliver,
   isGpsRunning,
@@ -13,9 +13,9 @@ import {
   phoneFixes,
   recordingPhone,
   stopAndListLaps,
-} from '../../../test/recording';
-import { deviceWithSmallDisk, deviceWithSqlGate } from '../../../test/testDevice';
-import { offlinePhone, TEST_USER, type TestPhone } from '../../../test/testPhone';
+} from '../../../test/logbook/recording';
+import { deviceWithSmallDisk, deviceWithSqlGate } from '../../../test/phone/testDevice';
+import { offlinePhone, TEST_USER, type TestPhone } from '../../../test/phone/testPhone';
 import { createServices } from '../createServices';
 import { openDatabase, type Database } from '../database/database';
 import { editRow } from '../database/rows';

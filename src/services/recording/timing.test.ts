@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { driveLaps, driveLoops, loopPlane, pointOnLoop } from '../../../test/driving';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { driveLaps, driveLoops, loopPlane, pointOnLoop } from '../../../test/laps/driving';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import {
   deliver,
   lapTimings,
@@ -12,8 +12,8 @@ import {
   phoneFixes,
   recordingPhone,
   stopAndListLaps,
-} from '../../../test/recording';
-import { offlinePhone } from '../../../test/testPhone';
+} from '../../../test/logbook/recording';
+import { offlinePhone } from '../../../test/phone/testPhone';
 import type { GpsFix } from '../../device/recording';
 
 const threeLaps = phoneFixes(driveLaps([92, 90, 91]));

@@ -1,14 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
-import { archiveOf, restore } from '../../../test/archives';
-import { driveLaps } from '../../../test/driving';
+import { driveLaps } from '../../../test/laps/driving';
+import { archiveOf, restore } from '../../../test/logbook/archives';
 import {
   countedSessionIds,
   emptyLogbook,
   givenCar,
   givenEvent,
   givenSession,
-} from '../../../test/logbook';
-import { importSheet } from '../../../test/sheets';
+} from '../../../test/logbook/logbook';
+import { importSheet } from '../../../test/logbook/sheets';
 import type { Database } from '../database/database';
 import { loadEvent } from '../logbook/events';
 import { addTypedSession } from '../logbook/typedSessions';

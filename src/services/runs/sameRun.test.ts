@@ -3,10 +3,16 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { driveLaps, fixesOf, traceOf } from '../../../test/driving';
-import { DRIVEN_AT_MS, importFiles, logOf, previewOf, undatedLogOf } from '../../../test/importing';
-import { countedSessionIds, givenEvent, givenSession } from '../../../test/logbook';
-import { offlinePhone, type TestPhone } from '../../../test/testPhone';
+import { driveLaps, fixesOf, traceOf } from '../../../test/laps/driving';
+import {
+  DRIVEN_AT_MS,
+  importFiles,
+  logOf,
+  previewOf,
+  undatedLogOf,
+} from '../../../test/logbook/importing';
+import { countedSessionIds, givenEvent, givenSession } from '../../../test/logbook/logbook';
+import { offlinePhone, type TestPhone } from '../../../test/phone/testPhone';
 import type { ByteSource } from '../../domain/byteSource';
 import { middayOf } from '../../domain/calendar';
 import { deletionTime, editRow } from '../database/rows';

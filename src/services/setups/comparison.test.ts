@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { oneCarGarage, TODAY } from '../../../test/garage';
-import { givenEvent, givenSession } from '../../../test/logbook';
+import { oneCarGarage, TODAY } from '../../../test/logbook/garage';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
 import type { Conditions } from '../../domain/rows';
 import { mismatchesOf } from '../../domain/setups/rivals';
 import { loadSheetComparison } from './comparison';

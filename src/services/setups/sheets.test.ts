@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { oneCarGarage, TODAY } from '../../../test/garage';
-import { givenCar, givenEvent } from '../../../test/logbook';
+import { oneCarGarage, TODAY } from '../../../test/logbook/garage';
+import { givenCar, givenEvent } from '../../../test/logbook/logbook';
 import { BLANK_SHEET } from '../../domain/setups/sheet';
 import { editRow } from '../database/rows';
 import { deleteEvent } from '../logbook/deleting';

@@ -1,17 +1,17 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
-import { DRIVEN_AT_MS, importFiles, lineAt, logOf } from '../../../test/importing';
+import { driveLaps } from '../../../test/laps/driving';
+import { DRIVEN_AT_MS, importFiles, lineAt, logOf } from '../../../test/logbook/importing';
 import {
   countedSessionIds,
   givenCar,
   givenEvent,
   givenLayout,
   givenSession,
-} from '../../../test/logbook';
-import { deliver, phoneFixes } from '../../../test/recording';
-import { phoneOn, reconnect, setSignal, sync } from '../../../test/syncedPhones';
-import type { TestPhone } from '../../../test/testPhone';
-import { createTestApp } from '../../../test/testServer';
+} from '../../../test/logbook/logbook';
+import { deliver, phoneFixes } from '../../../test/logbook/recording';
+import { phoneOn, reconnect, setSignal, sync } from '../../../test/phone/syncedPhones';
+import type { TestPhone } from '../../../test/phone/testPhone';
+import { createTestApp } from '../../../test/server/testServer';
 import { lineOf } from '../../domain/laps/timingLine';
 import { editRow, getRow } from '../database/rows';
 import { deleteSession } from '../logbook/deleting';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { playHistory, type History } from '../../../test/histories/playHistory';
-import { badgeOf, rowsWrittenBy, sync } from '../../../test/syncedPhones';
+import { badgeOf, rowsWrittenBy, sync } from '../../../test/phone/syncedPhones';
 import { TABLE_NAMES } from '../../domain/rows';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';

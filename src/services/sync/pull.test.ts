@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 import { PAGE_ROWS } from '../../../server/sync/pull';
-import { trackDay } from '../../../test/changes';
-import { driveLaps } from '../../../test/driving';
-import { givenEvent, givenSession } from '../../../test/logbook';
+import { driveLaps } from '../../../test/laps/driving';
+import { givenEvent, givenSession } from '../../../test/logbook/logbook';
 import {
   answering,
   deadLink,
@@ -13,8 +12,9 @@ import {
   sync,
   trackNamesOn,
   withoutSignal,
-} from '../../../test/syncedPhones';
-import { createTestApp, signInTo } from '../../../test/testServer';
+} from '../../../test/phone/syncedPhones';
+import { trackDay } from '../../../test/server/changes';
+import { createTestApp, signInTo } from '../../../test/server/testServer';
 import { deleteEvent } from '../logbook/deleting';
 import { editDriver, loadDriver } from '../logbook/driver';
 import { listLaps } from '../logbook/laps';

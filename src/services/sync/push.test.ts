@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { givenEvent, givenLayout, givenRunningSession, givenSession } from '../../../test/logbook';
+import {
+  givenEvent,
+  givenLayout,
+  givenRunningSession,
+  givenSession,
+} from '../../../test/logbook/logbook';
 import {
   answering,
   badgeOf,
@@ -9,8 +14,8 @@ import {
   trackNamesOn,
   withoutSignal,
   type NetworkedPhone,
-} from '../../../test/syncedPhones';
-import { createTestApp } from '../../../test/testServer';
+} from '../../../test/phone/syncedPhones';
+import { createTestApp } from '../../../test/server/testServer';
 import { LIMITS } from '../../domain/limits';
 import type { PushRequest } from '../../domain/wire';
 import { editDriver, loadDriver } from '../logbook/driver';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { givenLayout } from '../../../test/logbook';
+import { givenLayout } from '../../../test/logbook/logbook';
 import {
   deadLink,
   idle,
@@ -8,8 +8,8 @@ import {
   sync,
   withoutSignal,
   type NetworkedPhone,
-} from '../../../test/syncedPhones';
-import { createTestApp } from '../../../test/testServer';
+} from '../../../test/phone/syncedPhones';
+import { createTestApp } from '../../../test/server/testServer';
 import { writeLocalValue } from '../database/localValues';
 
 const AN_HOUR_S = 3600;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
-import { givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { driveLaps } from '../../../test/laps/driving';
+import { givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import {
   answering,
   badgeOf,
@@ -14,8 +14,8 @@ import {
   sync,
   trackNamesOn,
   withoutSignal,
-} from '../../../test/syncedPhones';
-import { createTestApp, signInTo } from '../../../test/testServer';
+} from '../../../test/phone/syncedPhones';
+import { createTestApp, signInTo } from '../../../test/server/testServer';
 import { editRow } from '../database/rows';
 
 describe('the badge', () => {

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
-import { driveLaps, loopPlane, startFinish } from '../../../test/driving';
-import { lineAt } from '../../../test/importing';
-import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook';
+import { driveLaps, loopPlane, startFinish } from '../../../test/laps/driving';
+import { lineAt } from '../../../test/logbook/importing';
+import { emptyLogbook, givenEvent, givenLayout, givenSession } from '../../../test/logbook/logbook';
 import { timedLapsOf } from '../../domain/laps/lap';
 import { lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { CancelledError, type JobOptions } from '../../domain/longJob';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { CSV_FILES, csvFile, POSITION, TIME } from '../../../test/csvFiles';
-import { importText } from '../../../test/loggerFiles';
+import { CSV_FILES, csvFile, POSITION, TIME } from '../../../test/telemetry/csvFiles';
+import { importText } from '../../../test/telemetry/loggerFiles';
 
 const withPositions = (write: (degrees: number) => string) =>
   csvFile([TIME, ['Latitude', (fix) => write(fix.lat)], ['Longitude', (fix) => write(fix.lon)]]);

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { CSV_FILES, csvFile, POSITION, TIME, type CsvColumn } from '../../../test/csvFiles';
+import {
+  CSV_FILES,
+  csvFile,
+  POSITION,
+  TIME,
+  type CsvColumn,
+} from '../../../test/telemetry/csvFiles';
 import {
   importText,
   isoTime,
@@ -7,7 +13,7 @@ import {
   lapTimesMs,
   packedTime,
   STARTED_AT_MS,
-} from '../../../test/loggerFiles';
+} from '../../../test/telemetry/loggerFiles';
 
 const BEFORE_MIDNIGHT_MS = Date.parse('2026-05-16T23:58:30Z');
 

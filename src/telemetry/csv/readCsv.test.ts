@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { fixesOf, traceOf, withStop } from '../../../test/laps/driving';
 import {
   CROSSINGS_MS,
   CSV_FILES,
@@ -7,9 +8,14 @@ import {
   POSITION,
   resaved,
   TIME,
-} from '../../../test/csvFiles';
-import { fixesOf, traceOf, withStop } from '../../../test/driving';
-import { DRIVE, importText, LAP_TIMES_MS, lapTimesMs, RPM } from '../../../test/loggerFiles';
+} from '../../../test/telemetry/csvFiles';
+import {
+  DRIVE,
+  importText,
+  LAP_TIMES_MS,
+  lapTimesMs,
+  RPM,
+} from '../../../test/telemetry/loggerFiles';
 
 describe.each(Object.entries(CSV_FILES))('a CSV from %s', (_, csv) => {
   it('gives the laps that were driven', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
+import { driveLaps } from '../../../test/laps/driving';
 import {
   FILMED_AT_MS,
   goProChapters,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps, withDrift, withoutFixes } from '../../../test/driving';
+import { driveLaps, withDrift, withoutFixes } from '../../../test/laps/driving';
 import { int16, int64, patched, text } from '../../../test/video/bytes';
 import { FILMED_AT_MS, goProVideo, PAYLOAD_MS } from '../../../test/video/goPro';
 import { importVideo, lapSecondsOf } from '../../../test/video/reading';

@@ -7,7 +7,7 @@ import {
   LAP_TIMES_MS,
   lapTimesMs,
   STARTED_AT_MS,
-} from '../../../test/loggerFiles';
+} from '../../../test/telemetry/loggerFiles';
 
 it('gives the laps that were driven', async () => {
   expect(lapTimesMs(await importText(gpxFile()))).toEqual(LAP_TIMES_MS);

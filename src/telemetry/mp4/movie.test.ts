@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
+import { driveLaps } from '../../../test/laps/driving';
 import { int32, join, patched, strictFile, text } from '../../../test/video/bytes';
 import { goProVideo, sparseGoProChapters } from '../../../test/video/goPro';
 import { box } from '../../../test/video/mp4';

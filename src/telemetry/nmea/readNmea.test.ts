@@ -8,7 +8,7 @@ import {
   nmeaFile,
   rmc,
   STARTED_AT_MS,
-} from '../../../test/loggerFiles';
+} from '../../../test/telemetry/loggerFiles';
 
 it('gives the laps that were driven', async () => {
   expect(lapTimesMs(await importText(nmeaFile()))).toEqual(LAP_TIMES_MS);

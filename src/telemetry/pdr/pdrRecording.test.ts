@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps } from '../../../test/driving';
+import { driveLaps } from '../../../test/laps/driving';
 import { aliveDriveVideo } from '../../../test/video/aliveDrive';
 import { patched, text } from '../../../test/video/bytes';
 import { CAR_CLOCK, STEADY, type CarVideoOptions } from '../../../test/video/car';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps, fixesOf, traceOf } from '../../../test/driving';
+import { driveLaps, fixesOf, traceOf } from '../../../test/laps/driving';
 import { aliveDriveVideo } from '../../../test/video/aliveDrive';
 import { int32, patched } from '../../../test/video/bytes';
 import { STEADY } from '../../../test/video/car';

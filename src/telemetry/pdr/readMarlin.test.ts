@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driveLaps, fixesOf, loopPlane, traceOf, withStop } from '../../../test/driving';
+import { driveLaps, fixesOf, loopPlane, traceOf, withStop } from '../../../test/laps/driving';
 import { int32, patched } from '../../../test/video/bytes';
 import { marlinVideo, type MarlinOptions, type MarlinRecord } from '../../../test/video/marlin';
 import { importVideo, lapSecondsOf } from '../../../test/video/reading';

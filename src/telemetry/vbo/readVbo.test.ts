@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { loopPlane, startFinish } from '../../../test/driving';
+import { loopPlane, startFinish } from '../../../test/laps/driving';
 import {
   DRIVE,
   importText,
@@ -11,7 +11,7 @@ import {
   STARTED_AT_MS,
   vboFile,
   VBOX_CHANNELS,
-} from '../../../test/loggerFiles';
+} from '../../../test/telemetry/loggerFiles';
 
 const { satellites, time, latitude, longitude } = VBOX_CHANNELS;
 

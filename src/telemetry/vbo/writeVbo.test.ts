@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { CIRCUITS } from '../../../dev/simulation/circuits';
 import { simulateStint } from '../../../dev/simulation/stint';
-import { driveLaps, loopPlane, startFinish } from '../../../test/driving';
-import { importText, lapTimesMs } from '../../../test/loggerFiles';
+import { driveLaps, loopPlane, startFinish } from '../../../test/laps/driving';
+import { importText, lapTimesMs } from '../../../test/telemetry/loggerFiles';
 import { centreOf, type TimingLine } from '../../domain/laps/timingLine';
 import { writeVbo, type VboSession } from './writeVbo';
 

@@ -45,6 +45,10 @@ function isSameLapTime(firstMs: number, secondMs: number): boolean {
   return Math.abs(firstMs - secondMs) <= SAME_LAP_MS;
 }
 
+function shorterLengthOf(firstMs: readonly number[], secondMs: readonly number[]): number {
+  return Math.max(1, Math.min(firstMs.length, secondMs.length));
+}
+
 export interface LapAgreement {
   /** How many laps agree. */
   count: number;
@@ -64,7 +68,7 @@ export function agreementOf(
   secondMs: readonly number[],
   leastShare: number,
 ): LapAgreement {
-  const shorterLength = Math.max(1, Math.min(firstMs.length, secondMs.length));
+  const shorterLength = shorterLengthOf(firstMs, secondMs);
   const leastCount = Math.floor(leastShare * shorterLength);
   let best = { count: 0, firstIndex: 0, secondIndex: 0 };
   for (let shift = leastCount - firstMs.length; shift <= secondMs.length - leastCount; shift += 1) {
@@ -72,15 +76,28 @@ export function agreementOf(
     let count = 0;
     let firstIndex = 0;
     for (let i = Math.max(0, -shift); i < end && count + end - i >= leastCount; i += 1) {
-      // `isSameLapTime`, written out: an import comes here for every lap in the logbook, many times.
-      const gapMs = firstMs[i]! - secondMs[i + shift]!;
-      if (gapMs > SAME_LAP_MS || gapMs < -SAME_LAP_MS) continue;
+      if (!isSameLapTime(firstMs[i]!, secondMs[i + shift]!)) continue;
       if (count === 0) firstIndex = i;
       count += 1;
     }
     if (count > best.count) best = { count, firstIndex, secondIndex: firstIndex + shift };
   }
   return { ...best, share: best.count / shorterLength };
+}
+
+/**
+ * Makes a function that quickly gives a share that `agreementOf` can't exceed. It counts the laps
+ * that are about as long as any of the first list's, in whatever order.
+ */
+export function createShareCeiling(
+  firstMs: readonly number[],
+): (secondMs: readonly number[]) => number {
+  const slotOf = (timeMs: number): number => Math.floor(timeMs / SAME_LAP_MS);
+  const nearSlots = new Set(firstMs.map(slotOf).flatMap((slot) => [slot - 1, slot, slot + 1]));
+  return (secondMs) => {
+    const nearMs = secondMs.filter((timeMs) => nearSlots.has(slotOf(timeMs)));
+    return nearMs.length / shorterLengthOf(firstMs, secondMs);
+  };
 }
 
 /** How many laps two traces time alike, if the first starts `offsetMs` into the second. */

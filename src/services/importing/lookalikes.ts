@@ -4,6 +4,7 @@ import {
   AGREEING_SHARE,
   agreementOf,
   countSameLaps,
+  createShareCeiling,
   haveSamePath,
   isBeyondChance,
   showsOneRun,
@@ -15,11 +16,11 @@ import type { Session } from '../../domain/rows';
 import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';
-import { loadTrace } from '../logbook/traces';
+import { hasTrace, loadTrace } from '../logbook/traces';
 
 /** Low, because one missed crossing puts every later lap out of step. */
 const SUSPECT_SHARE = 0.4;
-/** Each one's trace has to be loaded. */
+/** Each one's trace may have to be loaded. */
 const MOST_COMPARED = 8;
 
 export interface TimedFile {
@@ -71,13 +72,15 @@ async function listSuspects(
 ): Promise<Suspect[]> {
   const durationMs = Math.round(durationMsOf(file.trace));
   const fileTimesMs = lapTimesMsOf(file);
+  const shareCeilingOf = createShareCeiling(fileTimesMs);
   const suspects: Suspect[] = [];
   for (const candidate of await listCandidates(reader)) {
     await checkpoint(1);
     const leastShare = mayBeOn(candidate.date, file.date) ? SUSPECT_SHARE : AGREEING_SHARE;
     const lapTimesMs: number[] = JSON.parse(candidate.lapTimes);
-    const agreement = agreementOf(fileTimesMs, lapTimesMs, leastShare);
     const isAsLong = candidate.durationMs === durationMs;
+    if (!isAsLong && shareCeilingOf(lapTimesMs) < leastShare) continue;
+    const agreement = agreementOf(fileTimesMs, lapTimesMs, leastShare);
     const isLikely = agreement.share >= leastShare;
     if (isAsLong || isLikely) suspects.push({ ...candidate, lapTimesMs, agreement, isAsLong });
   }
@@ -111,11 +114,13 @@ async function confirm(
   suspect: Suspect,
 ): Promise<Lookalike | null> {
   const sessionId = suspect.id;
-  const trace = await loadTrace(reader, sessionId);
-  if (!trace) return agreesWithoutPath(file, suspect) ? { sessionId, offsetMs: null } : null;
+  if (!(await hasTrace(reader, sessionId))) {
+    return agreesWithoutPath(file, suspect) ? { sessionId, offsetMs: null } : null;
+  }
   const offsetMs = await offsetMsOf(reader, file, suspect);
-  if (offsetMs === null || !haveSamePath(file.trace, trace, offsetMs)) return null;
-  return { sessionId, offsetMs };
+  if (offsetMs === null) return null;
+  const trace = await loadTrace(reader, sessionId);
+  return trace && haveSamePath(file.trace, trace, offsetMs) ? { sessionId, offsetMs } : null;
 }
 
 /** Looks at the driving alone, since a file's clock can be missing or in an unknown time zone. */

@@ -165,6 +165,7 @@ create table sessions (
   "eventId" row_id not null,
   source text not null,
   "startedAt" instant not null,
+  "isStartMadeUp" boolean not null,
   state text not null,
   notes text not null,
   conditions text,

@@ -1,9 +1,11 @@
 import type { SessionFacts } from '../../domain/analysis/loggedLap';
+import { hasClock } from '../../domain/importing/madeUpStart';
 import { joinFacts } from '../../domain/names';
 import type { Strings } from '../../i18n';
 
-export function whenDriven({ date, startedAt }: SessionFacts, { common }: Strings): string {
-  return `${common.date(date)} ${common.time(startedAt)}`;
+export function whenDriven(session: SessionFacts, { common }: Strings): string {
+  const date = common.date(session.date);
+  return hasClock(session) ? `${date} ${common.time(session.startedAt)}` : date;
 }
 
 export function howTimed(

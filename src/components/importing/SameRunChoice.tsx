@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
+import { hasClock } from '../../domain/importing/madeUpStart';
 import type { Counted } from '../../domain/importing/sameRun';
 import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
@@ -15,7 +16,7 @@ function Rival({ session }: { session: SessionSummary }): ReactElement {
       <Column gap="none" grows>
         <Text variant="label">{common.timedWith(common.sources[source], rateHz)}</Text>
         <Text variant="detail" color="inkSoft">
-          {joinFacts(common.date(startedAt), common.time(startedAt), laps)}
+          {joinFacts(common.date(startedAt), hasClock(session) && common.time(startedAt), laps)}
         </Text>
       </Column>
       <Text variant="figure">{bestLapMs === null ? common.none : formatLapTime(bestLapMs)}</Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/LanguageContext';
+import { hasClock } from '../../domain/importing/madeUpStart';
 import { formatLapTime } from '../../domain/laps/lapTime';
 import { joinFacts } from '../../domain/names';
 import type { SessionSummary } from '../../domain/summaries';
@@ -36,7 +37,7 @@ export function SessionRow({
 }: SessionRowProps): ReactElement {
   const { common, logbook } = useStrings();
   const facts = joinFacts(
-    session.source !== 'manual' && common.time(session.startedAt),
+    hasClock(session) && common.time(session.startedAt),
     session.state === 'finalised' && common.lapCount(session.lapCount),
     session.conditions && common.conditions[session.conditions],
   );

@@ -1,10 +1,12 @@
+import type { SessionStart } from '../importing/madeUpStart';
 import { fastestOf, type LapSpan } from '../laps/lap';
 import type { Lap, Session, TrackEvent } from '../rows';
 
 export const COMPARED_LAPS = { min: 2, max: 4 } as const;
 
 /** What tells one session from the others at a layout. */
-export type SessionFacts = Pick<Session, 'source' | 'startedAt' | 'conditions' | 'rateHz'> &
+export type SessionFacts = SessionStart &
+  Pick<Session, 'conditions' | 'rateHz'> &
   Pick<TrackEvent, 'date'>;
 
 /** A lap of the logbook whose trace is on this phone. */

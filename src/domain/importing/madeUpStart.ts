@@ -1,15 +1,17 @@
-import { calendarDateOf, middayOf } from '../calendar';
+import { middayOf } from '../calendar';
 import type { Session } from '../rows';
 
-type Timespan = Pick<Session, 'startedAt' | 'durationMs'>;
+export type SessionStart = Pick<Session, 'source' | 'startedAt' | 'isStartMadeUp'>;
 
 /** A file without a clock starts the instant that its event's last session ends, or at midday. */
-export function madeUpStartMs(date: string, last: Timespan | null): number {
+export function madeUpStartMs(
+  date: string,
+  last: Pick<Session, 'startedAt' | 'durationMs'> | null,
+): number {
   return last ? Date.parse(last.startedAt) + (last.durationMs ?? 1) : middayOf(date);
 }
 
-export function isStartMadeUp(session: Timespan, neighbours: readonly Timespan[]): boolean {
-  const startMs = Date.parse(session.startedAt);
-  const date = calendarDateOf(startMs);
-  return [null, ...neighbours].some((last) => madeUpStartMs(date, last) === startMs);
+/** False where `startedAt` only keeps a day's sessions in order. */
+export function hasClock({ source, isStartMadeUp }: SessionStart): boolean {
+  return source !== 'manual' && !isStartMadeUp;
 }

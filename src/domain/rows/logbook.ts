@@ -40,6 +40,8 @@ export const sessionRow = syncedRow.extend({
   eventId: id,
   source: z.enum(['live', 'videoRecorder', 'actionCam', 'gpsLogger', 'manual']),
   startedAt: instant,
+  /** True for a file without a clock. */
+  isStartMadeUp: z.boolean().default(false),
   state: z.enum(['recording', 'finalised', 'importing', 'failed']),
   notes,
   conditions: orNull(z.enum(CONDITIONS)),

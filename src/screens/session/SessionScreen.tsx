@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LapRow } from '../../components/laps/LapRow';
 import { Column, IconButton, Loaded } from '../../components/ui';
 import { useStrings } from '../../contexts/LanguageContext';
+import { hasClock } from '../../domain/importing/madeUpStart';
 import type { Lap } from '../../domain/rows';
 import { useSessionActions } from '../../hooks/session/useSessionActions';
 import { useSessionDetail } from '../../hooks/session/useSessionDetail';
@@ -43,10 +44,7 @@ function SessionPage({ detail }: { detail: SessionDetail }): ReactElement {
     <>
       <Stack.Screen
         options={{
-          title:
-            session.source === 'manual'
-              ? text.typedTitle
-              : text.title(common.time(session.startedAt)),
+          title: hasClock(session) ? text.title(common.time(session.startedAt)) : text.plainTitle,
           headerRight: () => (
             <IconButton icon="create-outline" label={text.editTitle} onPress={editNotes} />
           ),

@@ -15,7 +15,7 @@ function tracedSessions({ query }: Reader, layoutId: string) {
   return query
     .selectFrom('events')
     .innerJoin('shownSessions as sessions', 'sessions.eventId', 'events.id')
-    .select(['date', 'source', 'startedAt', 'conditions', 'rateHz'])
+    .select(['date', 'source', 'startedAt', 'isStartMadeUp', 'conditions', 'rateHz'])
     .where('layoutId', '=', layoutId)
     .where(sql<boolean>`exists (select 1 from traceChunks where sessionId = sessions.id)`);
 }

@@ -13,6 +13,7 @@ import { rollBack } from './migrate';
 // SQLite has neither booleans nor objects, so columns of these names are converted on the way out.
 const DECODERS: Record<string, (stored: never) => unknown> = {
   valid: Boolean,
+  isStartMadeUp: Boolean,
   pressures: JSON.parse,
   alignment: JSON.parse,
   dampers: JSON.parse,

@@ -19,7 +19,8 @@ const firstSchema = `
   create table setups (${SYNCED}, carId text, eventId text not null, pressures text not null,
     alignment text not null, dampers text not null, wing text, extras text not null);
   create table sessions (${SYNCED},
-    eventId text not null, source text not null, startedAt text not null, state text not null,
+    eventId text not null, source text not null, startedAt text not null,
+    isStartMadeUp integer not null, state text not null,
     notes text not null, conditions text, durationMs integer, rateHz real, supersededBy text);
   create table laps (${SYNCED},
     sessionId text not null, number integer not null, timeMs integer not null,

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { min, sum } from 'simple-statistics';
 import { utcDateOf } from '../../domain/calendar';
-import { isStartMadeUp } from '../../domain/importing/madeUpStart';
+import { hasClock, type SessionStart } from '../../domain/importing/madeUpStart';
 import type { Consumable, Session } from '../../domain/rows';
 import type { Driving, Run } from '../../domain/wear/driving';
 import { measurementOf } from '../../domain/wear/partTimes';
@@ -27,13 +27,13 @@ function daysToSplit(parts: readonly Consumable[]): Set<number> {
   return new Set(workDays.flatMap((day) => EVENT_SPAN_DAYS.map((offset) => day - offset)));
 }
 
-type SessionTotal = Pick<Session, 'source' | 'state' | 'startedAt' | 'durationMs' | 'updatedAt'> &
+type SessionTotal = SessionStart &
+  Pick<Session, 'state' | 'durationMs' | 'updatedAt'> &
   Pick<Run, 'date' | 'drivenMs'>;
 
-function hasTrueStart(session: SessionTotal, neighbours: readonly Session[]): boolean {
-  const isMadeUp = session.source === 'manual' || isStartMadeUp(session, neighbours);
+function hasTrueStart(session: SessionTotal): boolean {
   const daysIntoEvent = dayNumberOf(session.startedAt) - dayNumberOf(session.date);
-  return !isMadeUp && EVENT_SPAN_DAYS.includes(daysIntoEvent);
+  return hasClock(session) && EVENT_SPAN_DAYS.includes(daysIntoEvent);
 }
 
 function clockOf({ startedAt, durationMs }: SessionTotal): NonNullable<Run['clock']> {
@@ -41,11 +41,11 @@ function clockOf({ startedAt, durationMs }: SessionTotal): NonNullable<Run['cloc
   return { startMs, endMs: startMs + (durationMs ?? Infinity) };
 }
 
-function runOf(session: SessionTotal, neighbours: readonly Session[]): Run {
+function runOf(session: SessionTotal): Run {
   return {
     date: session.date,
     drivenMs: session.drivenMs,
-    clock: hasTrueStart(session, neighbours) ? clockOf(session) : undefined,
+    clock: hasTrueStart(session) ? clockOf(session) : undefined,
     savedMs: session.state === 'finalised' ? session.updatedAt : undefined,
   };
 }
@@ -56,18 +56,13 @@ async function listSessionRuns({ query }: Reader, eventIds: string[]): Promise<R
     .selectFrom('countedLaps')
     .innerJoin('sessions', 'sessions.id', 'countedLaps.sessionId')
     .innerJoin('events', 'events.id', 'countedLaps.eventId')
-    .select(['date', 'source', 'state', 'startedAt', 'durationMs', 'sessions.updatedAt'])
+    .select(['date', 'source', 'startedAt', 'isStartMadeUp'])
+    .select(['state', 'durationMs', 'sessions.updatedAt'])
     .select(({ fn }) => fn.sum<number>('timeMs').as('drivenMs'))
     .where('countedLaps.eventId', 'in', eventIds)
     .groupBy(['countedLaps.eventId', 'sessionId'])
     .execute();
-  // A made-up start may follow a session that no longer counts.
-  const neighbours = await query
-    .selectFrom('sessions')
-    .selectAll()
-    .where('eventId', 'in', eventIds)
-    .execute();
-  return sessions.map((session) => runOf(session, neighbours));
+  return sessions.map(runOf);
 }
 
 /** The car's events since the first of these parts was worked on. */

@@ -1,3 +1,4 @@
+import { hasClock } from '../../domain/importing/madeUpStart';
 import { movedToDate } from '../../domain/importing/trackDate';
 import { createCheckpoint, type Checkpoint } from '../../domain/longJob';
 import type { Session } from '../../domain/rows';
@@ -37,7 +38,8 @@ export async function findSameRun(
   for (const { sessionId, offsetMs } of await findLookalikes(reader, file, checkpoint)) {
     const session = await getRow(reader, 'sessions', sessionId);
     sessions.push(session);
-    const hasBetterClock = session.source === 'live' || file.startedAtMs === null;
+    const hasBetterClock =
+      session.source === 'live' || (file.startedAtMs === null && hasClock(session));
     if (offsetMs !== null && hasBetterClock)
       startedAtMs ??= Date.parse(session.startedAt) + offsetMs;
   }

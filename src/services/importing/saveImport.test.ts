@@ -36,6 +36,15 @@ it('adds the track and the event with the laps', async () => {
   ]);
 });
 
+it.each([
+  ['with', logOf(stint), false],
+  ['without', undatedLogOf(stint), true],
+])('records whether it made up the start of a file %s a clock', async (_, file, isStartMadeUp) => {
+  const sessionId = await importFiles(phone, [file]);
+
+  expect(await getRow(phone.database, 'sessions', sessionId)).toMatchObject({ isStartMadeUp });
+});
+
 it('gives a layout without a line the one that was confirmed', async () => {
   await importFiles(phone, [logOf(stint)], { line: { ownLine: lineAt(0.5), scope: 'session' } });
 

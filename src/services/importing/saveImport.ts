@@ -55,19 +55,20 @@ export async function saveImport(
   const sameRun =
     decision.counted === 'both' ? null : await findSameRunOn(tx, draft.file, event.date);
   const rivals = sameRun?.rivals ?? [];
-  const startMs =
-    sameRun?.startedAtMs ??
-    ownStartMs({ ...draft.file, date: event.date }) ??
-    madeUpStartMs(event.date, await findLastSession(tx, event.id));
+  const knownStartMs = sameRun?.startedAtMs ?? ownStartMs({ ...draft.file, date: event.date });
+  const startMs = knownStartMs ?? madeUpStartMs(event.date, await findLastSession(tx, event.id));
 
   const { line, movesLayoutLine } = planLine(setting, decision.line);
   if (line && movesLayoutLine) await moveLayoutLine(tx, event.layoutId, line, options);
 
   const id = tx.newId();
-  const startedAt = new Date(startMs).toISOString();
+  const start = {
+    startedAt: new Date(startMs).toISOString(),
+    isStartMadeUp: knownStartMs === null,
+  };
   const supersededBy = decision.counted === 'file' ? null : rivals[0]?.id;
   await storeChapters(tx, id, draft);
-  const session = { id, eventId: event.id, source, startedAt, rateHz, supersededBy };
+  const session = { id, eventId: event.id, source, ...start, rateHz, supersededBy };
   await saveSession(tx, session, { trace, line });
   if (!supersededBy) for (const rival of rivals) await supersede(tx, rival.id, id);
 

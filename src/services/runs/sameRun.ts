@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { isStartMadeUp } from '../../domain/importing/madeUpStart';
+import { hasClock } from '../../domain/importing/madeUpStart';
 import { AGREEING_SHARE, agreementOf, intervalOf, overlaps } from '../../domain/importing/sameRun';
 import { timedLapsOf } from '../../domain/laps/lap';
 import type { Session } from '../../domain/rows';
@@ -22,11 +22,7 @@ export async function listCountedDuring({ query }: Reader, interval: Interval): 
     .where('supersededBy', 'is', null)
     .orderBy('startedAt')
     .execute();
-  return sessions.filter(
-    (session) =>
-      overlaps(intervalOf(session), interval) &&
-      (session.source === 'live' || !isStartMadeUp(session, sessions)),
-  );
+  return sessions.filter((session) => overlaps(intervalOf(session), interval) && hasClock(session));
 }
 
 function listSupersededBy({ query }: Reader, sessionId: string): Promise<Session[]> {

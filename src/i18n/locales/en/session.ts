@@ -1,6 +1,6 @@
 export const session = {
   title: (time: string): string => `${time} session`,
-  typedTitle: 'Session',
+  plainTitle: 'Session',
   editTitle: 'Edit session',
   event: 'Event',
   conditionsUnset: 'Not set',

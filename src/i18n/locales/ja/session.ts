@@ -2,7 +2,7 @@ import type { session as english } from '../en/session';
 
 export const session: typeof english = {
   title: (time) => `${time} のセッション`,
-  typedTitle: 'セッション',
+  plainTitle: 'セッション',
   editTitle: 'セッションを編集',
   event: '走行会',
   conditionsUnset: '未設定',

@@ -10,6 +10,7 @@ import { suggestLineInSteps } from '../../domain/laps/suggestLine';
 import { lineColumns, lineOf, type TimingLine } from '../../domain/laps/timingLine';
 import { createCheckpoint, type Checkpoint, type JobOptions } from '../../domain/longJob';
 import type { EventSummary } from '../../domain/summaries';
+import { surveyOf } from '../../domain/traces/survey';
 import type { Recording } from '../../telemetry/recording';
 import type { Reader } from '../database/schema';
 import { listCars, type GarageCar } from '../logbook/cars';
@@ -66,6 +67,8 @@ async function draftOf(
   const places = await listPlaces(reader);
   const suggestedLine = await suggestLineInSteps(recording.trace, recording, checkpoint);
   const cars = await listCars(reader);
+  // It is remembered. Left to the first cut of a very long trace, it would double that stall.
+  surveyOf(recording.trace);
   const nearby = await placesNear(recording.trace, places, checkpoint);
   const [best] = nearby;
   await checkpoint(1);

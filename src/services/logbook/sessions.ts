@@ -3,7 +3,7 @@ import { cutLaps } from '../../domain/laps/cutLaps';
 import { learnLengthM } from '../../domain/laps/judgeLaps';
 import { isElsewhere } from '../../domain/laps/layoutFit';
 import type { TimingLine } from '../../domain/laps/timingLine';
-import type { Layout } from '../../domain/rows';
+import type { Layout, Session } from '../../domain/rows';
 import { rateHzOf } from '../../domain/traces/measures';
 import { durationMsOf, type Trace } from '../../domain/traces/trace';
 import type { Transaction } from '../database/database';
@@ -44,6 +44,10 @@ export async function saveSession(
   await timeSession(tx, session.id, timing);
 }
 
+export function isImported({ source }: Session): boolean {
+  return source !== 'live';
+}
+
 /** Cuts a saved session's trace into laps. The driver's valid/invalid choices carry over. */
 export async function timeSession(
   tx: Transaction,
@@ -55,7 +59,7 @@ export async function timeSession(
   const isAtLayout = !isElsewhere(trace, layout);
   const rules = {
     lengthM: isAtLayout ? layout.lengthM : null,
-    isImported: session.source !== 'live',
+    isImported: isImported(session),
   };
   const cut = line ? cutLaps(trace, line, rules) : [];
   const firstFrameMs = await firstFrameMsOf(tx, sessionId);

@@ -13,7 +13,7 @@ import { findUndeleted } from '../database/rows';
 import type { Reader } from '../database/schema';
 import { listLaps } from '../logbook/laps';
 import { placeOfEvent, type Place } from '../logbook/places';
-import { timeSession } from '../logbook/sessions';
+import { isImported, timeSession } from '../logbook/sessions';
 import { listTracedSessionIds, loadTrace } from '../logbook/traces';
 import { moveLayoutLine } from './retime';
 
@@ -55,7 +55,7 @@ export async function loadLineEdit(
   const suggestedLine = givesLaps(fit)
     ? null
     : await suggestLineInSteps(trace, {}, createCheckpoint());
-  const setting = { trace, isImported: session.source !== 'live', layout, fit, suggestedLine };
+  const setting = { trace, isImported: isImported(session), layout, fit, suggestedLine };
   const otherSessionCount = (await listTracedSessionIds(reader, layout.id)).length - 1;
   const ownLine = ownLineOf(setting, savedLaps);
   const scope = givesLaps(fit) && !ownLine ? 'layout' : 'session';

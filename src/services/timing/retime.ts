@@ -4,7 +4,7 @@ import { lineColumns, type TimingLine } from '../../domain/laps/timingLine';
 import { createCheckpoint, type JobOptions } from '../../domain/longJob';
 import type { Transaction } from '../database/database';
 import { editRow, getRow } from '../database/rows';
-import { timeSession } from '../logbook/sessions';
+import { isImported, timeSession } from '../logbook/sessions';
 import { listTracedSessionIds, loadTrace } from '../logbook/traces';
 
 /** A session that would be left without laps, such as one from another track, keeps those it has. */
@@ -19,8 +19,8 @@ export async function retime(
     await checkpoint(index / sessionIds.length);
     const trace = await loadTrace(tx, sessionId);
     if (!trace) continue;
-    const { source } = await getRow(tx, 'sessions', sessionId);
-    const laps = cutLaps(trace, line, { lengthM: null, isImported: source !== 'live' });
+    const session = await getRow(tx, 'sessions', sessionId);
+    const laps = cutLaps(trace, line, { lengthM: null, isImported: isImported(session) });
     if (timedLapsOf(laps).length > 0) await timeSession(tx, sessionId, { trace, line });
   }
 }
